@@ -1,0 +1,35 @@
+import moment, { type Moment } from 'moment';
+import * as z from 'zod';
+
+/** A local calendar date in the format 'YYYY-MM-DD'. String order equals date order. */
+export type CalendarDate = string;
+
+export const calendarDateSchema = z.iso.date();
+
+/** Arithmetic runs in UTC, where every day has 24 hours. Date.parse avoids moment's slow parser. */
+export function toMoment(date: CalendarDate): Moment {
+  return moment.utc(Date.parse(date));
+}
+
+export function fromMoment(utcMoment: Moment): CalendarDate {
+  return utcMoment.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** Returns the calendar date of `instant` in the phone's time zone. */
+export function toCalendarDate(instant: Date): CalendarDate {
+  return fromMoment(moment.utc([instant.getFullYear(), instant.getMonth(), instant.getDate()]));
+}
+
+/** Returns the instant at which the phone's clock shows `time` ('HH:mm') on `date`. */
+export function toLocalInstant(date: CalendarDate, time: string): Date {
+  return moment(`${date}T${time}`).toDate();
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return fromMoment(toMoment(date).add(dayCount, 'days'));
+}
+
+/** Returns `endDate` minus `startDate` in days. The result is negative if `endDate` is earlier. */
+export function getDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return toMoment(endDate).diff(toMoment(startDate), 'days');
+}

@@ -1,0 +1,4 @@
+import tips from './tips.json';
+import ui from './ui.json';
+
+export default { nativeName: 'English', momentLocale: 'en', ui, tips };
