@@ -38,8 +38,8 @@ function createResponseFormat(name: string, schema: z.ZodObject): ResponseFormat
 const CHAT_FORMAT = createResponseFormat('wingman_reply', chatResponseSchema);
 const TIP_FORMAT = createResponseFormat('daily_tip', tipResponseSchema);
 
-function convertSdkError(error: unknown): RelayError {
-  if (error instanceof SyntaxError) {
+function convertSdkError(error: Error): RelayError {
+  if (error.name === 'SyntaxError') {
     return new RelayError('invalid_model_reply', 'The model response is not valid JSON');
   }
   if (error instanceof APIError && error.code === 'content_filter') {
@@ -105,7 +105,7 @@ export class OpenAiModelClient implements ModelClient {
         { signal },
       );
     } catch (error) {
-      throw convertSdkError(error);
+      throw convertSdkError(error as Error);
     }
   }
 }
