@@ -18,13 +18,20 @@ function listTranslatableKeys(language: Language): (string | undefined)[] {
     .sort();
 }
 
+function getSetupPrompt(language: Language): string | undefined {
+  return readProjectFile(getStringsPath(language)).match(/"widget_setup">([^<]+)/)?.[1];
+}
+
 describe('Android strings', () => {
-  it.each(LANGUAGES.filter((language) => language !== 'en'))(
-    '%s has the same keys as English',
-    (language) => {
-      expect(listTranslatableKeys(language)).toEqual(listTranslatableKeys('en'));
-    },
-  );
+  const translatedLanguages = LANGUAGES.filter((language) => language !== 'en');
+
+  it.each(translatedLanguages)('%s has the same keys as English', (language) => {
+    expect(listTranslatableKeys(language)).toEqual(listTranslatableKeys('en'));
+  });
+
+  it.each(translatedLanguages)('%s translates the setup prompt', (language) => {
+    expect(getSetupPrompt(language)).not.toBe(getSetupPrompt('en'));
+  });
 
   it.each(LANGUAGES)('%s has no unescaped apostrophe, which fails the build', (language) => {
     expect(readProjectFile(getStringsPath(language))).not.toMatch(/<string [^<]*(?<!\\)'/);
