@@ -1,0 +1,155 @@
+import type { RelayResult } from '@api/relayClient';
+import { type ChatResponse, MAX_REDACTED_MESSAGE_LENGTH } from '@api/relayContract';
+import {
+  type ChatMessage,
+  createMissingThreads,
+  getContextMessages,
+  getMessageText,
+  upsertThread,
+} from '@domain/chat';
+import { MAX_TABLE_BYTE_COUNT } from '@domain/limits';
+import { normalizeText } from '@domain/text';
+
+import { TableSizeError } from '../persistence/tableFormat';
+import type { Tables } from '../persistence/tables';
+import type { StoreContext } from '../StoreContext';
+import { createRowMetadata } from './createRowMetadata';
+import { callRelay } from './relayAccess';
+
+export type SendOutcome = 'saved' | 'awaitingReply' | 'storageFull';
+
+/** Sending resolves once the message is stored. The reply or the failure arrives in the state. */
+export interface ChatActions {
+  loadChats(): Promise<void>;
+  sendMessage(threadId: string, typedText: string): Promise<SendOutcome>;
+  retryMessage(message: ChatMessage): Promise<SendOutcome>;
+  deleteThreads(threadIds: string[]): Promise<void>;
+  /** Resolves to true if the relay accepted the report. */
+  reportReply(reply: ChatMessage): Promise<boolean>;
+}
+
+/** A new message must leave this much of the table free, so that replies in flight still fit. */
+const REPLY_RESERVE_BYTE_COUNT = 20_000;
+
+/** Returns the tables with `message` last, replacing any row with its id. */
+function appendMessage(
+  tables: Tables,
+  message: ChatMessage,
+): Pick<Tables, 'chatThreads' | 'chatMessages'> {
+  return {
+    chatThreads: upsertThread(tables.chatThreads, message),
+    chatMessages: [...tables.chatMessages.filter(({ id }) => id !== message.id), message],
+  };
+}
+
+export function createChatActions(context: StoreContext): ChatActions {
+  const { services, store, database } = context;
+
+  function setInFlightMessageId(threadId: string, messageId: string | undefined): void {
+    store.setState(({ inFlightMessageIds }) => ({
+      inFlightMessageIds: { ...inFlightMessageIds, [threadId]: messageId },
+    }));
+  }
+
+  function requestReply(
+    message: ChatMessage,
+    signal: AbortSignal,
+  ): Promise<RelayResult<ChatResponse>> {
+    const contextMessages = getContextMessages(store.getState().tables.chatMessages, message);
+    return callRelay(context, ({ client, installId, sharedFields, redactText }) => {
+      const messages = contextMessages.map((row) => ({
+        role: row.role,
+        body: redactText(getMessageText(row)).slice(0, MAX_REDACTED_MESSAGE_LENGTH),
+      }));
+      return client.requestReply({ installId, ...sharedFields, messages }, signal);
+    });
+  }
+
+  function storeResult(message: ChatMessage, result: RelayResult<ChatResponse>): Promise<void> {
+    return database.writeTables((tables) => {
+      if (!tables.chatMessages.some(({ id }) => id === message.id)) {
+        return {};
+      }
+      if (!result.ok) {
+        return appendMessage(tables, { ...message, status: 'failed', failureCause: result.cause });
+      }
+      const sentTables = { ...tables, ...appendMessage(tables, { ...message, status: 'sent' }) };
+      return appendMessage(sentTables, {
+        ...createRowMetadata(services.clock),
+        ...result.data,
+        threadId: message.threadId,
+        role: 'assistant',
+        body: '',
+        status: 'sent',
+      });
+    });
+  }
+
+  async function submitMessage(message: ChatMessage): Promise<SendOutcome> {
+    if (store.getState().inFlightMessageIds[message.threadId] !== undefined) {
+      return 'awaitingReply';
+    }
+    const signal = database.getDeletionSignal();
+    setInFlightMessageId(message.threadId, message.id);
+    try {
+      const maxByteCount = MAX_TABLE_BYTE_COUNT - REPLY_RESERVE_BYTE_COUNT;
+      await database.writeTables((tables) => appendMessage(tables, message), maxByteCount);
+    } catch (error) {
+      setInFlightMessageId(message.threadId, undefined);
+      if (error instanceof TableSizeError) {
+        return 'storageFull';
+      }
+      throw error;
+    }
+
+    requestReply(message, signal)
+      .then((result) => storeResult(message, result))
+      // After a failed write the message stays pending, which the thread shows as failed.
+      .catch(() => undefined)
+      .finally(() => setInFlightMessageId(message.threadId, undefined));
+    return 'saved';
+  }
+
+  return {
+    async loadChats() {
+      await database.loadGroup('chat');
+      const { chatThreads, chatMessages } = store.getState().tables;
+      const missingThreads = createMissingThreads(chatThreads, chatMessages);
+      if (missingThreads.length > 0) {
+        database.setTables({ chatThreads: [...missingThreads, ...chatThreads] });
+      }
+    },
+
+    sendMessage(threadId, typedText) {
+      return submitMessage({
+        ...createRowMetadata(services.clock),
+        threadId,
+        role: 'user',
+        body: normalizeText(typedText),
+        approach: null,
+        sayLine: null,
+        status: 'pending',
+      });
+    },
+
+    retryMessage(message) {
+      const createdAt = services.clock.getNow().toISOString();
+      return submitMessage({ ...message, status: 'pending', failureCause: undefined, createdAt });
+    },
+
+    deleteThreads(threadIds) {
+      return database.writeTables(({ chatThreads, chatMessages }) => ({
+        chatThreads: chatThreads.filter(({ id }) => !threadIds.includes(id)),
+        chatMessages: chatMessages.filter(({ threadId }) => !threadIds.includes(threadId)),
+      }));
+    },
+
+    async reportReply(reply) {
+      const signal = database.getDeletionSignal();
+      const result = await callRelay(context, ({ client, redactText }) =>
+        client.sendReport({ text: redactText(getMessageText(reply)) }, signal),
+      );
+      return result.ok;
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import type { CalendarDate } from '@domain/calendarDate';
+import { getStartDates, mergeStart, moveStart, type PeriodStart } from '@domain/periodStart';
+
+import type { Tables } from '../persistence/tables';
+import type { StoreContext } from '../StoreContext';
+import { createRowMetadata } from './createRowMetadata';
+
+export interface PeriodActions {
+  logPeriodStart(startDate: CalendarDate): Promise<void>;
+  movePeriodStart(id: string, startDate: CalendarDate): Promise<void>;
+  /** Does nothing if the entry is the only one. */
+  deletePeriodStart(id: string): Promise<void>;
+  restorePeriodStart(periodStart: PeriodStart): Promise<void>;
+}
+
+type PeriodTables = Pick<Tables, 'profile' | 'periodStarts'>;
+
+/** Returns the tables with `periodStarts`. "Not yet" refers to one anchor, so a new one clears it. */
+export function replacePeriodStarts(
+  tables: PeriodTables,
+  periodStarts: PeriodStart[],
+): PeriodTables {
+  if (getStartDates(periodStarts).at(-1) === getStartDates(tables.periodStarts).at(-1)) {
+    return { periodStarts, profile: tables.profile };
+  }
+  const profile = tables.profile.map((row) => ({ ...row, overdueConfirmedDate: null }));
+  return { periodStarts, profile };
+}
+
+export function createPeriodActions({ services, database }: StoreContext): PeriodActions {
+  function writePeriodStarts(getRows: (rows: PeriodStart[]) => PeriodStart[]): Promise<void> {
+    return database.writeTables((tables) =>
+      replacePeriodStarts(tables, getRows(tables.periodStarts)),
+    );
+  }
+
+  return {
+    logPeriodStart(startDate) {
+      const newStart = { ...createRowMetadata(services.clock), startDate };
+      return writePeriodStarts((rows) => mergeStart(rows, newStart));
+    },
+    movePeriodStart(id, startDate) {
+      return writePeriodStarts((rows) => moveStart(rows, id, startDate));
+    },
+    deletePeriodStart(id) {
+      return writePeriodStarts((rows) =>
+        rows.length > 1 ? rows.filter((row) => row.id !== id) : rows,
+      );
+    },
+    restorePeriodStart(periodStart) {
+      return writePeriodStarts((rows) => [
+        ...rows.filter((row) => row.startDate !== periodStart.startDate),
+        periodStart,
+      ]);
+    },
+  };
+}

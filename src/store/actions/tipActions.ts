@@ -1,0 +1,70 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import {
+  completedActionSchema,
+  getActionKey,
+  MAX_COMPLETED_ACTION_COUNT,
+} from '@domain/completedAction';
+import { createDailyTip, type DailyTip, resolveDailyTip, upsertDailyTip } from '@domain/dailyTip';
+import { selectAlternativeTip } from '@domain/tipSelection';
+
+import { getDailyTip, getPartnerData } from '../selectors';
+import type { StoreContext } from '../StoreContext';
+
+export interface TipActions {
+  /** Stores the tip that Today shows, so that it holds for the rest of the date. */
+  storeDailyTip(): Promise<void>;
+  chooseAnotherLocalTip(): Promise<void>;
+  setTipDone(tip: DailyTip, isDone: boolean): Promise<void>;
+}
+
+export function createTipActions({ store, database }: StoreContext): TipActions {
+  return {
+    storeDailyTip() {
+      return database.writeTables((tables) => {
+        const { today } = store.getState();
+        const tip = getDailyTip(tables, today);
+        const storedTip = tables.dailyTips.findLast(({ date }) => date === today);
+        if (tip === null || shallow(tip, storedTip)) {
+          return {};
+        }
+        return { dailyTips: upsertDailyTip(tables.dailyTips, tip) };
+      });
+    },
+
+    chooseAnotherLocalTip() {
+      return database.writeTables((tables) => {
+        const partnerData = getPartnerData(tables);
+        if (partnerData === null) {
+          return {};
+        }
+        const { today } = store.getState();
+        const { templateId, isAiRequested } = resolveDailyTip(partnerData, tables.dailyTips, today);
+        const localTip = selectAlternativeTip(partnerData, today, templateId);
+        const tip = {
+          ...createDailyTip(partnerData, today, localTip),
+          isChosen: true,
+          isAiRequested,
+        };
+        return { dailyTips: upsertDailyTip(tables.dailyTips, tip) };
+      });
+    },
+
+    setTipDone(tip, isDone) {
+      return database.writeTables(({ completedActions, dailyTips }) => {
+        const otherActions = completedActions.filter(
+          (action) => getActionKey(action) !== getActionKey(tip),
+        );
+        if (!isDone) {
+          return { completedActions: otherActions };
+        }
+        const actions = [...otherActions, completedActionSchema.parse(tip)];
+        return {
+          completedActions: actions.slice(-MAX_COMPLETED_ACTION_COUNT),
+          // An AI tip can arrive between the tap and this write. The tip that was tapped stays.
+          dailyTips: upsertDailyTip(dailyTips, tip),
+        };
+      });
+    },
+  };
+}

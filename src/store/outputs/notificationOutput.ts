@@ -1,0 +1,70 @@
+import {
+  buildNotificationSchedule,
+  type ScheduledNotification,
+} from '@domain/notificationSchedule';
+import { getTranslator } from '@i18n/i18n';
+import type { Services } from '@services/Dependencies';
+import type { NotificationPermission } from '@services/Notifier';
+
+import { getPartnerData } from '../selectors';
+import type { Output } from './Output';
+
+interface NotificationPlan {
+  channelName: string;
+  notifications: ScheduledNotification[];
+  /** Part of the plan because Android chooses the alarm type when a notification is scheduled. */
+  permission: NotificationPermission | null;
+}
+
+/** The value is null when no reminder may exist. */
+export function createNotificationOutput({
+  clock,
+  notifier,
+}: Services): Output<NotificationPlan | null> {
+  return {
+    selectInputs: ({ tables, notificationPermission }) => [
+      tables.profile,
+      tables.periodStarts,
+      tables.favourites,
+      tables.dailyTips,
+      notificationPermission,
+    ],
+
+    buildValue({ tables, notificationPermission: permission }) {
+      const partnerData = getPartnerData(tables);
+      const isBlocked = permission !== null && permission.status !== 'granted';
+      if (partnerData === null || !partnerData.profile.notifyEnabled || isBlocked) {
+        return null;
+      }
+      const t = getTranslator(partnerData.language);
+      const notifications = buildNotificationSchedule({
+        reminder: partnerData.profile,
+        tipContext: partnerData,
+        dailyTips: tables.dailyTips,
+        now: clock.getNow(),
+        t,
+      });
+      return { channelName: t('notification.channelName'), notifications, permission };
+    },
+
+    getComparisonKey: (plan) => JSON.stringify(plan),
+
+    async writeValue(plan) {
+      if (plan === null) {
+        await notifier.cancelAll();
+        return;
+      }
+      // Scheduling over the same ids leaves no moment without reminders, as cancelAll would.
+      const plannedIds = plan.notifications.map(({ id }) => id);
+      for (const id of await notifier.getScheduledIds()) {
+        if (!plannedIds.includes(id)) {
+          await notifier.cancel(id);
+        }
+      }
+      await notifier.setChannelName(plan.channelName);
+      for (const { id, date, title, body } of plan.notifications) {
+        await notifier.schedule(id, date, title, body);
+      }
+    },
+  };
+}

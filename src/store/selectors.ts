@@ -1,0 +1,73 @@
+import type { CalendarDate } from '@domain/calendarDate';
+import type { Cycle } from '@domain/cycle';
+import { type DailyTip, resolveDailyTip } from '@domain/dailyTip';
+import { isPremiumActive } from '@domain/entitlement';
+import { getStartDates } from '@domain/periodStart';
+import type { Profile } from '@domain/profile';
+import { countCycles, type TipContext } from '@domain/tipSelection';
+import type { Language } from '@i18n/languages';
+
+import type { AppState } from './appState';
+import type { Tables } from './persistence/tables';
+
+/** The data that exists once Setup is complete, in the form that the domain functions take. */
+export interface PartnerData extends TipContext {
+  profile: Profile;
+  /** In ascending order. */
+  startDates: CalendarDate[];
+}
+
+/** Returns null without a profile or without a period start. */
+export function getPartnerData(
+  tables: Pick<Tables, 'profile' | 'periodStarts' | 'favourites'>,
+): PartnerData | null {
+  const [profile] = tables.profile;
+  const startDates = getStartDates(tables.periodStarts);
+  const anchorDate = startDates.at(-1);
+  if (profile === undefined || anchorDate === undefined) {
+    return null;
+  }
+  const { cycleLength, periodLength, overdueConfirmedDate, language } = profile;
+  return {
+    profile,
+    startDates,
+    cycle: { anchorDate, cycleLength, periodLength, overdueConfirmedDate },
+    anchorCycleIndex: countCycles(startDates, cycleLength),
+    favourites: tables.favourites,
+    language,
+  };
+}
+
+export function getDailyTip(tables: Tables, date: CalendarDate): DailyTip | null {
+  const partnerData = getPartnerData(tables);
+  return partnerData && resolveDailyTip(partnerData, tables.dailyTips, date);
+}
+
+export function selectProfile(state: AppState): Profile | undefined {
+  return state.tables.profile[0];
+}
+
+export function selectLanguage(state: AppState): Language {
+  return selectProfile(state)?.language ?? state.deviceLanguage;
+}
+
+export function selectIsPremium(state: AppState): boolean {
+  const [entitlement] = state.tables.entitlement;
+  return entitlement !== undefined && isPremiumActive(entitlement, state.now);
+}
+
+export function selectHasAiConsent(state: AppState): boolean {
+  return selectProfile(state)?.aiConsent === 'granted';
+}
+
+export function selectIsAiAllowed(state: AppState): boolean {
+  return selectHasAiConsent(state) && selectIsPremium(state);
+}
+
+export function selectIsLockEnabled(state: AppState): boolean {
+  return selectProfile(state)?.appLockEnabled ?? false;
+}
+
+export function selectIsLocked(state: AppState): boolean {
+  return selectIsLockEnabled(state) && !state.isOwnerAuthenticated;
+}
