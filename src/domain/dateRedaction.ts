@@ -47,10 +47,21 @@ const UNITS = [
 /** "Day 3 may be hard" and "She has 2. May I ask?" contain no date. */
 const MODAL_MAY = joinAlternatives([
   ' may (?:(?:not|also|still|just|well) )?(?:be|have|help|feel|need|seem|get|make|mean|hurt)\\b',
+  '(?<=\\bday \\d\\d?) may [a-z]',
   '\\. may (?:i|we)\\b',
 ]);
 
-const SLASH_IDIOM = '(?:24/7|[13]/[24] (?:of )?an hour)';
+const PAIN_WORD = '(?:pain|cramps|dolore?|douleur|dor|schmerzen)';
+const SLASH_IDIOM = joinAlternatives([
+  '24/7',
+  '[13]/[24] (?:of )?an hour',
+  '1/2 ora',
+  // The assistant needs a pain score to recommend a doctor.
+  `(?<=\\b${PAIN_WORD} (?:(?:is|was|are|were) (?:an? )?)?)\\d\\d?/10`,
+]);
+
+/** Regional spellings that moment's locales omit. */
+const MONTH_NAME_VARIANTS = ['Jänner', 'setiembre'];
 
 function joinTerms(terms: string[]): string {
   return joinAlternatives(getSpellings(terms).map(escapePattern));
@@ -81,7 +92,8 @@ function getDurationUnits(locale: Locale): string[] {
 
 function buildNamedDatePatterns(locales: Locale[], noUnit: string): string[] {
   const abbreviation = joinTerms(['Sept', ...locales.flatMap(getMonthAbbreviations)]);
-  const month = `(?:${joinTerms(locales.flatMap(getMonthNames))}|${abbreviation})${WORD_BOUNDARY}`;
+  const fullName = joinTerms([...MONTH_NAME_VARIANTS, ...locales.flatMap(getMonthNames)]);
+  const month = `(?:${fullName}|${abbreviation})${WORD_BOUNDARY}`;
   // A final dot may end the sentence, so it is matched only where the date continues.
   const abbreviationDot = `(?:(?<=${abbreviation})\\.)?`;
   const year = `(?:${abbreviationDot}[,/-]?\\s*${CONNECTOR}?(?:${FULL_YEAR}|'\\d\\d\\b)${noUnit})?`;
@@ -92,8 +104,10 @@ function buildNamedDatePatterns(locales: Locale[], noUnit: string): string[] {
     `\\b${ENGLISH_ORDINAL_WORD}\\s+of\\s+`,
     `\\b${FIRST_DAY_WORD}\\s+${CONNECTOR}?`,
   ]);
+  // "In January 3 days early" is a quantity. An ordinal suffix or "on January 3" makes it a date.
+  const noQuantity = joinAlternatives([noUnit, '(?<!\\d)', '(?<=\\bon [a-z.]+ \\d\\d?)']);
   const daysAfterMonth = joinAlternatives([
-    `${day}(?:${RANGE_SEPARATOR}${day}){0,3}(?![.:]\\d|${SPACED_LETTER})${noUnit}`,
+    `${day}(?:${RANGE_SEPARATOR}${day}){0,3}(?![.:]\\d|${SPACED_LETTER})${noQuantity}`,
     // A following word makes it an ordinary phrase: "you may first ask".
     `${ENGLISH_ORDINAL_WORD}(?! ?[a-z])`,
   ]);
@@ -122,11 +136,11 @@ function buildNumericDatePatterns(locales: Locale[], noUnit: string): string[] {
     // Zero padding distinguishes "03-01" from the range "2-3".
     `(?<!\\d-)(?=0\\d-\\d\\d|\\d\\d-0)${buildDayAndMonthPattern('-')}(?!-\\d)`,
   ];
-  // Elsewhere "3.1." is a decimal that ends a sentence. After "um" it is a time.
+  // Elsewhere "3.1." is a decimal that ends a sentence. The lookbehind excludes times and prices.
   if (locales.some((locale) => locale.longDateFormat('L').includes('.'))) {
-    withoutYear.unshift(
-      `(?<!\\bum )(?:${DAY}\\.${MONTH_NUMBER}\\.|(?=\\d\\d\\.\\d\\d)${DAY}\\.${MONTH_NUMBER})`,
-    );
+    const dayAndMonth = `${DAY}\\.${MONTH_NUMBER}`;
+    const dottedDate = `(?:${dayAndMonth}\\.|(?=\\d\\d\\.\\d\\d)${dayAndMonth})`;
+    withoutYear.unshift(`(?<!\\b(?:um|gegen|kostet) )${dottedDate}`);
   }
   const start = `${NUMBER_START}(?:${DAY}\\.?-)??`;
   return [

@@ -88,7 +88,7 @@ describe('word boundaries', () => {
     ['Se', 'I see'],
     ['지수', '지숙이'],
     ['ミカ', 'ミガク'],
-    ['रमा', 'राम'],
+    ['राम', 'रामायण'],
   ])('does not find %s in "%s"', (name, text) => {
     expect(redactName(name, text)).toBe(text);
   });
@@ -104,6 +104,7 @@ describe('punctuation in the stored name', () => {
     ['a+b', 'a+b aab', 'she aab'],
     ['M.ya', 'Maya', 'Maya'],
     ['[Maya\\', 'Maya', 'she'],
+    ['Maya 2', 'I gave Maya 20 roses', 'I gave she 20 roses'],
     ['Maya 2', 'Maya has 2 cats', 'she has 2 cats'],
   ])('treats %s as text', (name, text, expected) => {
     expect(redactName(name, text)).toBe(expected);
@@ -171,13 +172,17 @@ describe('possessives', () => {
   });
 
   it.each([
-    ['Al', 'als'],
-    ['Ha', 'has'],
-    ['Thi', 'this'],
-    ['Mai', 'mais'],
-    ['Día', 'días'],
-    ['I', 'is'],
-  ])('does not read a possessive of %s in "%s"', (name, word) => {
-    expect(redactName(name, word)).toBe(word);
+    ['Ha', 'has', 'en'],
+    ['Thi', 'this', 'de'],
+    ['I', 'is', 'en'],
+    ['Al', 'als', 'de'],
+    ['Mai', 'mais', 'fr'],
+    ['Ella', 'ellas', 'es'],
+  ])('does not read a possessive of %s in "%s" in %s', (name, word, language) => {
+    expect(redactText(word, { partnerNames: [name], language })).toBe(word);
+  });
+
+  it('replaces a possessive that is a word only in another language', () => {
+    expect(redactText('Ellas Tee', { partnerNames: ['Ella'], language: 'de' })).toBe("she's Tee");
   });
 });

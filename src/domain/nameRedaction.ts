@@ -1,3 +1,5 @@
+import type { Language } from '@i18n/languages';
+
 import {
   escapePattern,
   type FoldedText,
@@ -18,13 +20,17 @@ const PARTICLES = [
   'la las le les lo los ten ter van vom von zu zum zur and my of the',
 ].flatMap((line) => line.split(' '));
 
-/** Common words that look like a short name with a possessive s: Thi, Mai, Al, Ye. */
-const FALSE_POSSESSIVES = [
-  'bus does gas has his its less miss news this was yes',
-  'als ans aus bis das dass des eins ins uns',
-  'dias dos elas ellas las los mas mes mis nos pais pois seis sus tres tus',
-  'dans dis elles fois les lis mais mois pas sans ses suis tes vis vos',
-].flatMap((line) => line.split(' '));
+/**
+ * Common words that look like a name with a possessive s: Thi, Mai, Al. The list is per language
+ * because "ellas" is a pronoun in Spanish and a possessive in German.
+ */
+const FALSE_POSSESSIVES: Partial<Record<Language, string>> = {
+  en: 'bus does gas has his its less miss news this was yes',
+  es: 'das dias dos ellas las les los mas mes mis nos pais seis sus tres tus vas',
+  de: 'als ans aus bis das dass des eins ins los uns',
+  fr: 'ans dans des dis elles fois les lis mais mes mois nos pas sans ses suis tes tres vas vos',
+  'pt-BR': 'das dias dos elas mais mas mes nas nos pais pois seis tres',
+};
 
 /** Shorter names would match contractions: Jai in "j'ai". */
 const MIN_LENGTH_FOR_INNER_PUNCTUATION = 5;
@@ -36,12 +42,13 @@ const SEPARATOR = "[\\s'-]{0,3}";
 const SYLLABLE_END = '(?![\\p{M}\\u11a8-\\u11ff])';
 /** Keeps "won't" intact for the name Ji-Won. */
 const NO_NEGATION = "(?!(?<=n)'t\\b)";
-const NAME_END = `${WORD_BOUNDARY}${SYLLABLE_END}${NO_NEGATION}`;
+const NUMBER_BOUNDARY = '(?!(?<=\\d)\\d)';
+const NAME_START = `${WORD_BOUNDARY}${NUMBER_BOUNDARY}`;
+const NAME_END = `${WORD_BOUNDARY}${NUMBER_BOUNDARY}${SYLLABLE_END}${NO_NEGATION}`;
 /** Covers "Mayaaa". A name of two letters would match other words: Se in "see". */
 const REPEATED_VOWEL = joinAlternatives(
   [...'aeiouy'].map((vowel) => `(?<=[a-z]{2}${vowel})${vowel}+`),
 );
-const BARE_POSSESSIVE = `(?<=${SPACED_LETTER}{2})(s)(?<!\\b${joinAlternatives(FALSE_POSSESSIVES)})`;
 
 const WORD_PATTERN = new RegExp(
   `${UNSPACED_LETTER}+|${SPACED_LETTER}+(?:'${SPACED_LETTER}+)*|\\d+`,
@@ -55,6 +62,10 @@ function isInitial(word: string): boolean {
   return INITIAL_PATTERN.test(word);
 }
 
+function getWords(name: string): string[] {
+  return name.match(WORD_PATTERN) ?? [];
+}
+
 /** Returns whether `word` identifies her without the other words of her name. */
 function isNamePart(word: string, isLastWord: boolean): boolean {
   if (isInitial(word) || /\d/.test(word)) {
@@ -62,6 +73,20 @@ function isNamePart(word: string, isLastWord: boolean): boolean {
   }
   // A particle or a one-syllable family name precedes a name. In last position it is the name.
   return isLastWord || (!PARTICLES.includes(word) && word.normalize('NFC').length > 1);
+}
+
+/** Returns folded names and parts, longest first, so that a compound name yields one placeholder. */
+function getNamesAndParts(partnerNames: readonly string[]): string[] {
+  const spacedNames = partnerNames.map((name) => name.replace(INNER_CAPITAL_PATTERN, '$1 $2'));
+  const names = getSpellings(spacedNames)
+    .map((name) => name.replace(OUTER_PUNCTUATION_PATTERN, ''))
+    .filter((name) => name !== '');
+  const parts = names
+    .map(getWords)
+    .flatMap((words) =>
+      words.filter((word, index) => isNamePart(word, index === words.length - 1)),
+    );
+  return [...new Set([...names, ...parts])].sort((left, right) => right.length - left.length);
 }
 
 /** Returns what may be typed between two letters of a word: Annemarie as "Anne-Marie". */
@@ -83,61 +108,44 @@ function buildSegmentPattern(segment: string): string {
 }
 
 function buildWordPattern(word: string): string {
+  if (isInitial(word)) {
+    return `${word}\\.?`;
+  }
   return word.split("'").map(buildSegmentPattern).join(SEPARATOR);
 }
 
-function buildFullNamePattern(words: string[]): string {
-  const letters = words.join('');
-  if (isInitial(letters)) {
+function buildNamePattern(name: string): string {
+  if (isInitial(name)) {
     // A single letter is not a name in "I'm" or "j'ai".
-    return `(?<![a-z]'(?=[dmst]))${letters}(?!'(?!s\\b)[a-z])`;
+    return `(?<![a-z]'(?=[dmst]))${name}(?!'(?!s\\b)[a-z])`;
   }
-  return words
-    .map((word) => (isInitial(word) ? `${word}\\.?` : buildWordPattern(word)))
-    .join(SEPARATOR);
+  const withUsualSeparators = getWords(name).map(buildWordPattern).join(SEPARATOR);
+  return joinAlternatives([withUsualSeparators, escapePattern(name)]);
 }
 
-function getWords(name: string): string[] {
-  return name.match(WORD_PATTERN) ?? [];
-}
-
-function buildNamePattern(partnerNames: readonly string[]): RegExp {
-  const names = getSpellings(
-    partnerNames.map((name) => name.replace(INNER_CAPITAL_PATTERN, '$1 $2')),
-  )
-    .map((name) => name.replace(OUTER_PUNCTUATION_PATTERN, ''))
-    .filter((name) => name !== '')
-    .sort((left, right) => right.length - left.length);
-  const compoundNames = names.filter((name) => getWords(name).length > 1);
-  const parts = compoundNames
-    .map(getWords)
-    .flatMap((words) =>
-      words.filter((word, index) => isNamePart(word, index === words.length - 1)),
-    );
-  // Full names come first, so that a compound name yields one placeholder.
-  const anyName = joinAlternatives([
-    ...names.map(getWords).map(buildFullNamePattern),
-    ...compoundNames.map(escapePattern),
-    ...parts.map(buildWordPattern),
-  ]);
-  return new RegExp(
-    `${WORD_BOUNDARY}${anyName}${REPEATED_VOWEL}?(?:${BARE_POSSESSIVE})?${NAME_END}`,
-    'gu',
+/** Matches and captures the s of "Annas". */
+function buildPossessivePattern(language: Language): string {
+  const falsePossessives = [FALSE_POSSESSIVES.en, FALSE_POSSESSIVES[language]].flatMap(
+    (words) => words?.split(' ') ?? [],
   );
+  return `(?:(?<=${SPACED_LETTER}{2})(s)(?<!\\b${joinAlternatives(falsePossessives)}))`;
 }
 
 /** Returns a function that finds `partnerNames`, their parts and their possessives. */
 export function createNameFinder(
   partnerNames: readonly string[],
+  language: Language,
 ): (foldedText: FoldedText) => Replacement[] {
-  const pattern = buildNamePattern(partnerNames);
+  const name = joinAlternatives(getNamesAndParts(partnerNames).map(buildNamePattern));
+  const possessive = buildPossessivePattern(language);
+  const pattern = new RegExp(
+    `${NAME_START}${name}${REPEATED_VOWEL}?${possessive}?${NAME_END}`,
+    'gu',
+  );
   return (foldedText) =>
     [...foldedText.text.matchAll(pattern)].map((match) => {
       const [, possessiveSuffix] = match;
-      return toReplacement(
-        match,
-        foldedText,
-        possessiveSuffix ? POSSESSIVE_PLACEHOLDER : NAME_PLACEHOLDER,
-      );
+      const placeholder = possessiveSuffix ? POSSESSIVE_PLACEHOLDER : NAME_PLACEHOLDER;
+      return toReplacement(match, foldedText, placeholder);
     });
 }

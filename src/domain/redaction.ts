@@ -32,7 +32,7 @@ export function createRedactor({
   language,
 }: RedactionOptions): (text: string) => string {
   const findDates = createDateFinder(language);
-  const findNames = createNameFinder(partnerNames);
+  const findNames = createNameFinder(partnerNames, language);
   return (text) => {
     const foldedTexts = getFoldedTexts(text);
     return applyReplacements(text, [
