@@ -12,7 +12,11 @@ const RESTRICTED_SOURCE_PATTERNS = [
 ];
 
 const RESTRICTED_SOURCE_PATHS = [
-  { name: 'lucide-react-native', message: 'Import single icons in components/ui/icons.ts.' },
+  {
+    name: 'lucide-react-native',
+    message: 'Import single icons in components/ui/icons.ts.',
+    allowTypeImports: true,
+  },
 ];
 
 /** Returns an override that forbids `files` to import `layers` and `packages`. */
@@ -25,7 +29,7 @@ function restrictImports(files, { layers = [], packages = [] } = {}) {
     files,
     excludedFiles: ['*.test.ts', '*.test.tsx'],
     rules: {
-      'no-restricted-imports': [
+      '@typescript-eslint/no-restricted-imports': [
         'error',
         {
           paths: [...RESTRICTED_SOURCE_PATHS, ...packages],
@@ -41,7 +45,7 @@ const HERMES_MESSAGE = 'Hermes does not implement this API.';
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:@typescript-eslint/recommended'],
-  ignorePatterns: ['android/', 'ios/', 'dist/', 'vendor/'],
+  ignorePatterns: ['/android/', '/ios/', '/dist/', '/vendor/'],
   env: { es2022: true },
   rules: {
     '@typescript-eslint/consistent-type-imports': 'error',

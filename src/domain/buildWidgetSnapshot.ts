@@ -7,7 +7,7 @@ import type { WidgetEntry, WidgetSnapshot } from './widgetSnapshot';
 
 interface SnapshotInput {
   cycle: Cycle;
-  entitlement: Entitlement | undefined;
+  entitlement: Pick<Entitlement, 'premium' | 'expiresAt'> | undefined;
   now: Date;
   t: TFunction;
 }

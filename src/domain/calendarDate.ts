@@ -20,6 +20,11 @@ export function toCalendarDate(instant: Date): CalendarDate {
   return fromMoment(moment.utc([instant.getFullYear(), instant.getMonth(), instant.getDate()]));
 }
 
+/** Returns the time of `instant` in the phone's time zone, in the format 'HH:mm'. */
+export function toClockTime(instant: Date): string {
+  return moment(instant).locale('en').format('HH:mm');
+}
+
 /** Returns the instant at which the phone's clock shows `time` ('HH:mm') on `date`. */
 export function toLocalInstant(date: CalendarDate, time: string): Date {
   return moment(`${date}T${time}`).toDate();

@@ -19,6 +19,8 @@ export const profileSchema = z
     cycleLength: z.int().min(CYCLE_LENGTH_RANGE.min).max(CYCLE_LENGTH_RANGE.max),
     periodLength: z.int().min(PERIOD_LENGTH_RANGE.min).max(PERIOD_LENGTH_RANGE.max),
     overdueConfirmedDate: calendarDateSchema.nullable(),
+    /** The value that undoing the latest "Not yet" restores. */
+    previousOverdueConfirmedDate: calendarDateSchema.nullable(),
     /** The anchor date at which the user last accepted or dismissed a suggested cycle length. */
     suggestionAnchorDate: calendarDateSchema.nullable(),
     notifyTime: z.iso.time({ precision: z.TimePrecision.Minute }),

@@ -4,7 +4,7 @@ import { addDays, type CalendarDate, getDaysBetween } from './calendarDate';
 import { type Cycle, getCycleStatus } from './cycle';
 import { type Favourite, getFavouriteLabel } from './favourite';
 import { fillSlot, getTemplates, type TipTemplate } from './tipTemplate';
-import { countDays, getZoneRanges, type Zone } from './zone';
+import { countDays, getZoneRanges, type Zone, ZONES } from './zone';
 
 export interface TipContext {
   cycle: Cycle;
@@ -61,7 +61,7 @@ function selectTemplate(
 }
 
 /** Returns a tip for `zone` with a favourite, or null if there is none. Favourites rotate. */
-export function selectFavouriteTip(
+function selectFavouriteTip(
   { favourites, language }: TipContext,
   zone: Zone,
   favouriteIndex: number,
@@ -72,6 +72,17 @@ export function selectFavouriteTip(
   }
   const favourite = getItemModulo(favourites, favouriteIndex);
   return { template: selectTemplate(language, zone, favourite.category, templateIndex), favourite };
+}
+
+/** Returns the suggestion in a zone's guide. It differs by zone and changes with each cycle. */
+export function selectZoneSuggestion(context: TipContext, zone: Zone): LocalTip | null {
+  const { anchorCycleIndex } = context;
+  return selectFavouriteTip(
+    context,
+    zone,
+    anchorCycleIndex + ZONES.indexOf(zone),
+    anchorCycleIndex,
+  );
 }
 
 /** Returns the automatic tip for `date`. Each zone steps through its templates in file order. */

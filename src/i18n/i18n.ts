@@ -2,10 +2,11 @@
 import 'intl-pluralrules';
 
 import { createInstance, type TFunction } from 'i18next';
+import { initReactI18next } from 'react-i18next';
 
 import { type Language, LANGUAGES, LOCALES } from './languages';
 
-export const i18n = createInstance();
+export const i18n = createInstance().use(initReactI18next);
 
 i18n.init({
   lng: 'en',

@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@domain/calendarDate';
-import type { Cycle } from '@domain/cycle';
 import { type DailyTip, resolveDailyTip } from '@domain/dailyTip';
 import { isPremiumActive } from '@domain/entitlement';
 import { getStartDates } from '@domain/periodStart';
@@ -70,4 +69,9 @@ export function selectIsLockEnabled(state: AppState): boolean {
 
 export function selectIsLocked(state: AppState): boolean {
   return selectIsLockEnabled(state) && !state.isOwnerAuthenticated;
+}
+
+/** With the lock on, the content is also covered outside the foreground, for the app switcher. */
+export function selectIsContentCovered(state: AppState): boolean {
+  return selectIsLocked(state) || (selectIsLockEnabled(state) && state.lifecycleState !== 'active');
 }

@@ -24,7 +24,6 @@ type ProfileChanges = Partial<
     | 'language'
     | 'notifyEnabled'
     | 'notifyTime'
-    | 'overdueConfirmedDate'
     | 'suggestionAnchorDate'
   > &
     CycleLengths
@@ -34,6 +33,9 @@ export interface ProfileActions {
   completeSetup(input: SetupInput): Promise<void>;
   updateProfile(changes: ProfileChanges): Promise<void>;
   renamePartner(typedName: string): Promise<void>;
+  /** Records that the expected period has not started by today. */
+  confirmOverdue(): Promise<void>;
+  undoOverdueConfirmation(): Promise<void>;
 }
 
 export function createProfileActions({ services, store, database }: StoreContext): ProfileActions {
@@ -55,6 +57,7 @@ export function createProfileActions({ services, store, database }: StoreContext
           partnerName: toPartnerName(typedName),
           formerPartnerNames: [],
           overdueConfirmedDate: null,
+          previousOverdueConfirmedDate: null,
           suggestionAnchorDate: null,
           notifyEnabled: true,
           appLockEnabled: false,
@@ -82,6 +85,22 @@ export function createProfileActions({ services, store, database }: StoreContext
       return writeProfile((profile) => ({
         partnerName,
         formerPartnerNames: getPartnerNames(profile).filter((name) => name !== partnerName),
+      }));
+    },
+
+    confirmOverdue() {
+      const { today } = store.getState();
+      return writeProfile(({ overdueConfirmedDate }) =>
+        overdueConfirmedDate === today
+          ? {}
+          : { overdueConfirmedDate: today, previousOverdueConfirmedDate: overdueConfirmedDate },
+      );
+    },
+
+    undoOverdueConfirmation() {
+      return writeProfile(({ previousOverdueConfirmedDate }) => ({
+        overdueConfirmedDate: previousOverdueConfirmedDate,
+        previousOverdueConfirmedDate: null,
       }));
     },
   };

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useSheet } from '@context/SheetContext';
+import { useTheme } from '@context/ThemeContext';
+import type { LoadStatus } from '@store/appState';
+
+import { DeleteAllDataDialog } from './DeleteAllDataDialog';
+import { Button } from './ui/Button';
+import { DownloadIcon, HardDriveIcon } from './ui/icons';
+import { StateMessage } from './ui/StateMessage';
+import { TextButton } from './ui/TextButton';
+
+interface LoadStatusMessageProps {
+  status: Exclude<LoadStatus, 'ready'>;
+  onRetry(): void;
+}
+
+/** Stands in for content whose tables have not loaded. */
+export function LoadStatusMessage({ status, onRetry }: LoadStatusMessageProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { openSheet } = useSheet();
+
+  switch (status) {
+    case 'loading':
+      return (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={theme.brand.text}
+          style={styles.spinner}
+        />
+      );
+    case 'newerVersion':
+      return (
+        <StateMessage
+          icon={DownloadIcon}
+          title={t('storage.newerVersionTitle')}
+          body={t('storage.newerVersionBody')}
+        />
+      );
+    case 'failed':
+      return (
+        <StateMessage
+          icon={HardDriveIcon}
+          title={t('storage.readFailedTitle')}
+          body={t('storage.readFailedBody')}
+        >
+          <Button label={t('common.retry')} onPress={onRetry} />
+          <TextButton
+            label={t('deleteData.action')}
+            color={theme.textSecondary}
+            onPress={() => openSheet(<DeleteAllDataDialog />)}
+          />
+        </StateMessage>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1 },
+});

@@ -1,0 +1,15 @@
+import { createContext, type ReactElement } from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export interface SheetControls {
+  /** Shows `content` in the bottom sheet, replacing the current content. */
+  openSheet(content: ReactElement): void;
+  closeSheet(): void;
+}
+
+export const SheetContext = createContext<SheetControls | null>(null);
+
+export function useSheet(): SheetControls {
+  return useRequiredContext(SheetContext, 'SheetContext');
+}
