@@ -1,0 +1,7 @@
+import type { MainParamList, OnboardingParamList } from './routes';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends MainParamList, OnboardingParamList {}
+  }
+}

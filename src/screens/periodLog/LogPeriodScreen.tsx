@@ -1,0 +1,134 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CycleLengthSuggestion } from '@components/CycleLengthSuggestion';
+import {
+  Button,
+  CardList,
+  NavigationBar,
+  Screen,
+  SectionTitle,
+  Text,
+  TextButton,
+} from '@components/ui';
+import { useActions, useAppState } from '@context/AppStoreContext';
+import { useSheet } from '@context/SheetContext';
+import { useSnackbar } from '@context/SnackbarContext';
+import type { CalendarDate } from '@domain/calendarDate';
+import { getStartDates, type PeriodStart } from '@domain/periodStart';
+import { useDateFormatter } from '@hooks/useDateFormatter';
+import { usePickers } from '@hooks/usePickers';
+import { useTask } from '@hooks/useTask';
+import { useToday } from '@hooks/useToday';
+import type { MainScreenProps } from '@navigation/routes';
+
+import { DraftSummary } from './components/DraftSummary';
+import { EntryOptionsSheet } from './components/EntryOptionsSheet';
+import { HistoryRow } from './components/HistoryRow';
+import { StartDateChips } from './components/StartDateChips';
+import { applyDraft, getDraftNotice, isErrorNotice, type PeriodDraft } from './periodDraft';
+
+export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPeriod'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { logPeriodStart, movePeriodStart } = useActions();
+  const { formatShortDate } = useDateFormatter();
+  const { pickDate } = usePickers();
+  const { openSheet } = useSheet();
+  const showSnackbar = useSnackbar();
+  const periodStarts = useAppState((state) => state.tables.periodStarts);
+  const listRef = useRef<FlashListRef<PeriodStart>>(null);
+  const [date, setDate] = useState<CalendarDate | null>(route.params?.initialDate ?? today);
+  const [editedId, setEditedId] = useState<string | null>(null);
+
+  const editedStart = periodStarts.find(({ id }) => id === editedId) ?? null;
+  const draft = date === null ? null : { date, editedStart };
+  const notice = draft && getDraftNotice(draft, periodStarts, today);
+  const history = [...periodStarts].sort((first, second) =>
+    first.startDate < second.startDate ? 1 : -1,
+  );
+
+  /** Leaves no date selected, so that a second tap on Save cannot log today by accident. */
+  function clearDraft(): void {
+    setDate(null);
+    setEditedId(null);
+  }
+
+  function pickDraftDate(initialDate: CalendarDate, entryId: string | null): void {
+    pickDate({
+      title: t('periodLog.question'),
+      date: initialDate,
+      onPick: (pickedDate) => {
+        setDate(pickedDate);
+        setEditedId(entryId);
+        listRef.current?.scrollToTop({ animated: true });
+      },
+    });
+  }
+
+  const [saveDraft, isSaving] = useTask(async (savedDraft: PeriodDraft) => {
+    const anchorDate = getStartDates(applyDraft(savedDraft, periodStarts)).at(-1);
+    await (editedStart
+      ? movePeriodStart(editedStart.id, savedDraft.date)
+      : logPeriodStart(savedDraft.date));
+    clearDraft();
+    showSnackbar({ text: t('periodLog.saved') });
+    // After a change to the history the screen stays open, so that the change is visible.
+    if (editedStart === null && savedDraft.date === anchorDate) {
+      navigation.goBack();
+    }
+  });
+
+  const header = (
+    <>
+      <Text variant="heading" role="heading">
+        {editedStart
+          ? t('periodLog.editQuestion', { date: formatShortDate(editedStart.startDate) })
+          : t('periodLog.question')}
+      </Text>
+      <StartDateChips date={date} onPick={setDate} />
+      {draft && <DraftSummary draft={draft} notice={notice} />}
+      {editedStart && <TextButton label={t('common.cancel')} onPress={clearDraft} />}
+      <CycleLengthSuggestion />
+      <SectionTitle>{t('periodLog.history')}</SectionTitle>
+    </>
+  );
+
+  return (
+    <Screen
+      hasOwnScrolling
+      header={<NavigationBar title={t('periodLog.title')} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={draft === null || isErrorNotice(notice)}
+          isBusy={isSaving}
+          onPress={() => draft && saveDraft(draft)}
+        />
+      }
+    >
+      <CardList
+        ref={listRef}
+        items={history}
+        header={header}
+        getKey={({ id }) => id}
+        renderRow={(entry, index) => (
+          <HistoryRow
+            startDate={entry.startDate}
+            nextStartDate={history[index - 1]?.startDate}
+            onAddMissedStart={(likelyDate) => pickDraftDate(likelyDate, null)}
+            onOpenOptions={() =>
+              openSheet(
+                <EntryOptionsSheet
+                  periodStart={entry}
+                  onChangeDate={() => pickDraftDate(entry.startDate, entry.id)}
+                />,
+              )
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Divider, Text, TextButton } from '@components/ui';
+import { ZoneBadge } from '@components/ZoneBadge';
+import { usePartnerData } from '@context/PartnerDataContext';
+import { type CycleStatus, getCycleStatus } from '@domain/cycle';
+import { getLikelyStartRange } from '@domain/likelyStartRange';
+import { getPeriodQuestion, type PeriodQuestion } from '@domain/periodQuestion';
+import { useDateFormatter } from '@hooks/useDateFormatter';
+import { useToday } from '@hooks/useToday';
+import { SPACING } from '@theme/layout';
+
+import { DayDial } from './DayDial';
+import { PeriodQuestionPanel } from './PeriodQuestionPanel';
+import { WeekForecast } from './WeekForecast';
+
+function getCountdownText(
+  status: CycleStatus,
+  question: PeriodQuestion | null,
+  t: TFunction,
+): string {
+  if (question?.kind === 'overdue') {
+    const count = question.daysSinceExpected;
+    return count === 0 ? t('cycle.notStarted') : t('cycle.late', { count });
+  }
+  const count = status.daysToNext;
+  return status.zone === 'period'
+    ? t('cycle.nextPeriodIn', { count })
+    : t('cycle.periodIn', { count });
+}
+
+export function CycleCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { formatDateRange } = useDateFormatter();
+  const { cycle, startDates } = usePartnerData();
+
+  const status = getCycleStatus(cycle, today);
+  const question = getPeriodQuestion(cycle, today);
+  const countdownText = getCountdownText(status, question, t);
+  const correctionLink = (
+    <TextButton label={t('today.notRight')} onPress={() => navigation.navigate('LogPeriod')} />
+  );
+
+  if (question !== null) {
+    return (
+      <Card isHero>
+        <View style={styles.compactSummary}>
+          <DayDial lengths={cycle} status={status} size={148} />
+          <View style={styles.compactTexts}>
+            <ZoneBadge zone={status.zone} />
+            <Text variant="bodyStrong" style={styles.countdown}>
+              {countdownText}
+            </Text>
+            {correctionLink}
+          </View>
+        </View>
+        <Divider />
+        <PeriodQuestionPanel question={question} cycleDay={status.cycleDay} />
+      </Card>
+    );
+  }
+
+  const { startDate, endDate } = getLikelyStartRange(cycle, startDates, today);
+  return (
+    <Card isHero style={styles.card}>
+      <View style={styles.summary}>
+        <DayDial lengths={cycle} status={status} size={172} />
+        <ZoneBadge zone={status.zone} />
+        <Text variant="bodyStrong" isCentered style={styles.countdown}>
+          {countdownText}
+        </Text>
+        <View style={styles.rangeLine}>
+          <Text variant="secondary" isCentered>
+            {t('today.likelyDates', { range: formatDateRange(startDate, endDate) })}
+          </Text>
+          {correctionLink}
+        </View>
+      </View>
+      <Divider />
+      <WeekForecast />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: SPACING.sm },
+  summary: { alignItems: 'center' },
+  countdown: { marginTop: SPACING.sm },
+  rangeLine: {
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+  compactSummary: {
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+  compactTexts: { alignItems: 'flex-start', flexBasis: 130, flexGrow: 1 },
+});

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text, Touchable } from '@components/ui';
+import { ZONE_ICONS } from '@components/zoneIcons';
+import { usePartnerData } from '@context/PartnerDataContext';
+import { useTheme } from '@context/ThemeContext';
+import { addDays } from '@domain/calendarDate';
+import { DAYS_PER_WEEK } from '@domain/calendarMonth';
+import { getCycleStatus } from '@domain/cycle';
+import { useDateFormatter } from '@hooks/useDateFormatter';
+import { useToday } from '@hooks/useToday';
+import { RADIUS, SPACING } from '@theme/layout';
+
+/** The suggestion to get ready appears on this many days before the estimated period. */
+const PREPARATION_DAY_COUNT = 2;
+
+export function WeekForecast(): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { formatDate } = useDateFormatter();
+  const { cycle } = usePartnerData();
+
+  const days = Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
+    const date = addDays(today, index);
+    return { date, zone: getCycleStatus(cycle, date).zone };
+  });
+  const zoneChangeLabels = days
+    .filter(({ zone }, index) => zone !== days[index - 1]?.zone)
+    .map(({ date, zone }) => `${formatDate(date, 'weekdayDayMonth')}: ${t(`zone.${zone}.name`)}`);
+
+  return (
+    <View style={styles.container}>
+      <Touchable
+        aria-label={[t('today.weekAhead'), ...zoneChangeLabels].join('. ')}
+        accessibilityHint={t('today.weekAheadHint')}
+        style={styles.week}
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Zones', params: { shouldScrollToCalendar: true } })
+        }
+      >
+        {days.map(({ date, zone }) => {
+          const ZoneIcon = ZONE_ICONS[zone];
+          const { fill, tint, text } = theme.zone[zone];
+          const isToday = date === today;
+          return (
+            <View key={date} style={styles.day}>
+              <Text variant={isToday ? 'captionStrong' : 'caption'} allowFontScaling={false}>
+                {formatDate(date, 'weekday')}
+              </Text>
+              <View
+                style={[
+                  styles.circle,
+                  { backgroundColor: tint, borderColor: isToday ? fill : tint },
+                ]}
+              >
+                <ZoneIcon color={text} size={16} />
+              </View>
+            </View>
+          );
+        })}
+      </Touchable>
+      {getCycleStatus(cycle, today).daysToNext <= PREPARATION_DAY_COUNT && (
+        <Text variant="caption" isCentered>
+          {t('today.getReady')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm, paddingTop: 10 },
+  week: { flexDirection: 'row', justifyContent: 'space-between' },
+  day: { alignItems: 'center', gap: SPACING.xs },
+  circle: {
+    alignItems: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    height: 34,
+    justifyContent: 'center',
+    width: 34,
+  },
+});

@@ -1,0 +1,77 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconButton, NavigationBar, Screen, StateMessage } from '@components/ui';
+import { CrownIcon, EllipsisIcon, MessageCircleHeartIcon } from '@components/ui/icons';
+import { useAppState } from '@context/AppStoreContext';
+import { useSheet } from '@context/SheetContext';
+import type { MainScreenProps } from '@navigation/routes';
+import { selectIsPremium } from '@store/selectors';
+
+import { Composer } from './components/Composer';
+import { MessageList } from './components/MessageList';
+import { ThreadOptionsSheet } from './components/ThreadOptionsSheet';
+
+export function ThreadScreen({ navigation, route }: MainScreenProps<'Thread'>): ReactElement {
+  const { threadId, initialDraft = '' } = route.params;
+  const { t } = useTranslation();
+  const { openSheet } = useSheet();
+  const isPremium = useAppState(selectIsPremium);
+  const thread = useAppState((state) =>
+    state.tables.chatThreads.findLast(({ id }) => id === threadId),
+  );
+  const allMessages = useAppState((state) => state.tables.chatMessages);
+  const messages = useMemo(
+    () => allMessages.filter((message) => message.threadId === threadId),
+    [allMessages, threadId],
+  );
+
+  function openOptions(): void {
+    openSheet(
+      <ThreadOptionsSheet
+        thread={thread}
+        onOpenHelp={() => navigation.navigate('Help')}
+        onDeleted={navigation.goBack}
+      />,
+    );
+  }
+
+  return (
+    <Screen
+      hasOwnScrolling={messages.length > 0}
+      header={
+        <NavigationBar
+          title={thread?.title ?? t('wingman.newChat')}
+          accessory={
+            <IconButton icon={EllipsisIcon} label={t('wingman.options')} onPress={openOptions} />
+          }
+        />
+      }
+      footer={
+        isPremium ? (
+          <Composer
+            threadId={threadId}
+            initialDraft={initialDraft}
+            isFirstMessage={messages.length === 0}
+          />
+        ) : (
+          <Button
+            label={t('wingman.subscribeToContinue')}
+            icon={CrownIcon}
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        )
+      }
+    >
+      {messages.length > 0 ? (
+        <MessageList threadId={threadId} messages={messages} />
+      ) : (
+        <StateMessage
+          icon={MessageCircleHeartIcon}
+          title={t('wingman.threadTitle')}
+          body={t('wingman.disclaimer')}
+        />
+      )}
+    </Screen>
+  );
+}

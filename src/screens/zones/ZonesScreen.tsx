@@ -1,0 +1,54 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+
+import { EstimateNotice } from '@components/EstimateNotice';
+import { FadeInView, Screen, ScreenTitle } from '@components/ui';
+import { ZONES } from '@domain/zone';
+import { useToday } from '@hooks/useToday';
+import type { TabParamList } from '@navigation/routes';
+import { SPACING } from '@theme/layout';
+
+import { ZoneCalendar } from './components/ZoneCalendar';
+import { ZoneCard } from './components/ZoneCard';
+
+export function ZonesScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Zones'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const scrollRef = useRef<ScrollView>(null);
+  const [calendarOffset, setCalendarOffset] = useState<number | null>(null);
+  const shouldScrollToCalendar = route.params?.shouldScrollToCalendar ?? false;
+
+  useEffect(() => {
+    if (shouldScrollToCalendar && calendarOffset !== null) {
+      scrollRef.current?.scrollTo({ y: calendarOffset - SPACING.md, animated: false });
+      navigation.setParams({ shouldScrollToCalendar: false });
+    }
+  }, [calendarOffset, navigation, shouldScrollToCalendar]);
+
+  return (
+    <Screen scrollRef={scrollRef}>
+      <ScreenTitle title={t('tab.zones')} />
+      <FadeInView>
+        <View style={styles.grid}>
+          {ZONES.map((zone) => (
+            <ZoneCard key={zone} zone={zone} />
+          ))}
+        </View>
+      </FadeInView>
+      <View onLayout={({ nativeEvent }) => setCalendarOffset(nativeEvent.layout.y)}>
+        {/* The key resets the month and the selection when the date changes. */}
+        <ZoneCalendar key={today} />
+      </View>
+      <EstimateNotice />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+});

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Text } from '@components/ui';
+import { ZONE_ICONS } from '@components/zoneIcons';
+import { useTheme } from '@context/ThemeContext';
+import { toMoment } from '@domain/calendarDate';
+import type { CalendarDay } from '@domain/calendarMonth';
+import { useDateFormatter } from '@hooks/useDateFormatter';
+import { MIN_TOUCH_SIZE, RADIUS } from '@theme/layout';
+import { LIMITED_FONT_SCALE } from '@theme/typography';
+
+import { describeCalendarDay } from '../describeCalendarDay';
+import { getPeriodStartStyle } from './periodStartStyle';
+
+interface CalendarCellProps {
+  day: CalendarDay;
+  /** A band is a run of cells of one zone within a week. */
+  isBandStart: boolean;
+  isBandEnd: boolean;
+  isToday: boolean;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+const BAND_HEIGHT = 38;
+const BAND_RADIUS = BAND_HEIGHT / 2;
+
+export function CalendarCell({
+  day,
+  isBandStart,
+  isBandEnd,
+  isToday,
+  isSelected,
+  onPress,
+}: CalendarCellProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { formatDate } = useDateFormatter();
+
+  const { date, position, periodStart } = day;
+  const tone = position
+    ? theme.zone[position.zone]
+    : { tint: theme.surface, text: theme.textCaption };
+  const ZoneIcon = position && isBandStart ? ZONE_ICONS[position.zone] : null;
+  const dateLabel = formatDate(date, 'weekdayDayMonth');
+  const labelParts = [dateLabel, describeCalendarDay(day, t)];
+
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={(isToday ? [t('common.today'), ...labelParts] : labelParts).join(', ')}
+      style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
+      onPress={onPress}
+    >
+      <View
+        style={[
+          styles.band,
+          isBandStart && styles.bandStart,
+          isBandEnd && styles.bandEnd,
+          { backgroundColor: tone.tint },
+        ]}
+      >
+        <View style={[styles.circle, periodStart && getPeriodStartStyle(periodStart, theme)]}>
+          <Text
+            variant="secondaryStrong"
+            color={periodStart === 'logged' ? theme.surface : tone.text}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={isToday && styles.today}
+          >
+            {toMoment(date).date()}
+          </Text>
+        </View>
+        {isSelected && <View style={[styles.selection, { borderColor: theme.text }]} />}
+      </View>
+      {ZoneIcon && (
+        <View style={[styles.zoneIcon, { backgroundColor: theme.surface }]}>
+          <ZoneIcon color={tone.text} size={11} strokeWidth={2.5} />
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  band: { alignItems: 'center', height: BAND_HEIGHT, justifyContent: 'center' },
+  bandStart: { borderBottomLeftRadius: BAND_RADIUS, borderTopLeftRadius: BAND_RADIUS },
+  bandEnd: { borderBottomRightRadius: BAND_RADIUS, borderTopRightRadius: BAND_RADIUS },
+  circle: {
+    alignItems: 'center',
+    borderRadius: 15,
+    height: 30,
+    justifyContent: 'center',
+    width: 30,
+  },
+  today: { textDecorationLine: 'underline' },
+  selection: {
+    borderRadius: BAND_RADIUS,
+    borderWidth: 2,
+    height: BAND_HEIGHT,
+    position: 'absolute',
+    width: BAND_HEIGHT,
+  },
+  zoneIcon: { borderRadius: RADIUS.pill, left: 0, padding: 2, position: 'absolute', top: 0 },
+});
