@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '@services/Unsubscribe';
+
+export class Emitter<Value = void> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  addListener(listener: (value: Value) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  emit(value: Value): void {
+    this.listeners.forEach((listener) => listener(value));
+  }
+}

@@ -1,0 +1,23 @@
+import type { AppLifecycle, LifecycleState } from '@services/AppLifecycle';
+import type { Unsubscribe } from '@services/Unsubscribe';
+
+import { Emitter } from './Emitter';
+
+export class FakeAppLifecycle implements AppLifecycle {
+  private readonly changes = new Emitter<LifecycleState>();
+
+  onChange(listener: (state: LifecycleState) => void): Unsubscribe {
+    return this.changes.addListener(listener);
+  }
+
+  setState(state: LifecycleState): void {
+    this.changes.emit(state);
+  }
+
+  /** Simulates leaving the app, running `task` and returning. */
+  runInBackground(task?: () => void): void {
+    this.setState('background');
+    task?.();
+    this.setState('active');
+  }
+}
