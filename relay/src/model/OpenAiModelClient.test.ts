@@ -144,6 +144,15 @@ describe('the model response', () => {
     expect(handler).toHaveBeenCalledTimes(1);
   });
 
+  it('is not followed when it is a redirect', async () => {
+    const handler = jest.fn((_request, response) =>
+      response.writeHead(307, { location: '/other' }).end(),
+    );
+
+    expect(await getChatResult(handler)).toMatchObject({ code: 'model_unavailable' });
+    expect(handler).toHaveBeenCalledTimes(1);
+  });
+
   it('gives 502 for a reset connection', async () => {
     expect(await getChatResult((_request, response) => response.destroy())).toMatchObject({
       statusCode: 502,

@@ -15,7 +15,7 @@ import type { ModelConfig } from '../config/modelConfig';
 import { RelayError } from '../RelayError';
 import type { ModelClient } from './ModelClient';
 import { parseCompletion } from './parseCompletion';
-import { buildChatPrompt, buildTipPrompt } from './systemPrompts';
+import { CHAT_PROMPTS, TIP_PROMPTS } from './systemPrompts';
 
 /** Declares each field of `schema` as a plain string: some providers reject length keywords. */
 function createResponseFormat(name: string, schema: z.ZodObject): ResponseFormatJSONSchema {
@@ -61,13 +61,15 @@ export class OpenAiModelClient implements ModelClient {
       maxRetries: 0,
       // Overrides OPENAI_LOG, whose debug level prints request bodies.
       logLevel: 'off',
+      // User text goes only to the configured host, and fetch need not copy the body for a resend.
+      fetchOptions: { redirect: 'error' },
     });
   }
 
   async generateReply(request: ChatRequest, signal: AbortSignal): Promise<ChatResponse> {
     const { language, zone, cycleDay, favourites, messages } = request;
     const input = { zone, cycleDay, favourites, messages };
-    const prompt = buildChatPrompt(language);
+    const prompt = CHAT_PROMPTS[language];
     const completion = await this.requestCompletion(prompt, input, CHAT_FORMAT, signal);
     return parseCompletion(completion, chatResponseSchema);
   }
@@ -75,7 +77,7 @@ export class OpenAiModelClient implements ModelClient {
   async generateTip(request: TipRequest, signal: AbortSignal): Promise<TipResponse> {
     const { language, zone, cycleDay, favourites } = request;
     const input = { zone, cycleDay, favourites };
-    const prompt = buildTipPrompt(language);
+    const prompt = TIP_PROMPTS[language];
     const completion = await this.requestCompletion(prompt, input, TIP_FORMAT, signal);
     return parseCompletion(completion, tipResponseSchema);
   }

@@ -1,4 +1,4 @@
-import type { Language } from '@i18n/languages';
+import { LANGUAGES, type Language } from '@i18n/languages';
 
 const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
 
@@ -85,10 +85,11 @@ Write every string in ${LANGUAGE_NAMES.of(language)}, whatever the language of t
 the informal form of address.`;
 }
 
-export function buildChatPrompt(language: Language): string {
-  return buildSystemPrompt(CHAT_INSTRUCTIONS, language);
+function buildSystemPrompts(taskInstructions: string): Record<Language, string> {
+  return Object.fromEntries(
+    LANGUAGES.map((language) => [language, buildSystemPrompt(taskInstructions, language)]),
+  ) as Record<Language, string>;
 }
 
-export function buildTipPrompt(language: Language): string {
-  return buildSystemPrompt(TIP_INSTRUCTIONS, language);
-}
+export const CHAT_PROMPTS = buildSystemPrompts(CHAT_INSTRUCTIONS);
+export const TIP_PROMPTS = buildSystemPrompts(TIP_INSTRUCTIONS);
