@@ -1,7 +1,3 @@
-if (!process.env.REDIS_URL) {
-  throw new Error('Set REDIS_URL to a running Redis server, such as redis://127.0.0.1:6379');
-}
-
 module.exports = {
   rootDir: '../..',
   roots: ['<rootDir>/relay'],

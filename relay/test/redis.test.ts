@@ -8,6 +8,9 @@ import { Redis } from 'ioredis';
 import { startTestRelay } from './startTestRelay';
 
 const { REDIS_URL } = process.env;
+if (!REDIS_URL) {
+  throw new Error('Set REDIS_URL to a running Redis server, such as redis://127.0.0.1:6379');
+}
 
 /** A new HASH_KEY separates the counters of one test from all others. */
 function startTwoRelays(variables) {
