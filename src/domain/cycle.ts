@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate, getDaysBetween } from './calendarDate';
-import type { CycleLengths } from './cycleLengths';
+import { type CycleLengths, MAX_OVERDUE_DAY_COUNT } from './cycleLengths';
 import { getZone, type Zone } from './zone';
 
 export interface Cycle extends CycleLengths {
@@ -29,7 +29,9 @@ function getAnchorCycleDayCount({ anchorDate, cycleLength, overdueConfirmedDate 
   if (overdueConfirmedDate === null) {
     return cycleLength;
   }
-  return Math.max(cycleLength, getDaysBetween(anchorDate, overdueConfirmedDate) + 1);
+  const overdueDayCount = getDaysBetween(anchorDate, overdueConfirmedDate) + 1 - cycleLength;
+  // The count can exceed the limit if an invalid stored row leaves an earlier start as the anchor.
+  return cycleLength + Math.min(Math.max(overdueDayCount, 0), MAX_OVERDUE_DAY_COUNT);
 }
 
 /** Returns the estimated position of `date` in the cycle. A date before the anchor is day 1. */
