@@ -57,6 +57,8 @@ export function createRelayClient({
   const httpClient = axios.create({
     baseURL: relayUrl,
     timeout: timeoutMs,
+    // React Native keeps cookies by default, and one from a proxy would outlive "Delete all data".
+    withCredentials: false,
     transitional: { clarifyTimeoutError: true },
     headers: purchaseProof === null ? {} : { Authorization: `Bearer ${purchaseProof}` },
   });
