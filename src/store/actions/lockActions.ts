@@ -20,8 +20,10 @@ export function createLockActions({ services, store }: StoreContext): LockAction
       const result = await services.deviceLock.authenticateOwner(promptTitle);
       // A phone without a passcode cannot identify anyone, and staying locked would lose the data.
       if (result !== 'failed') {
-        // Android's passcode prompt puts the app in the background, which must not count.
-        backgroundStartMs = null;
+        // Android's passcode prompt puts the app in the background, so the timeout restarts here.
+        if (backgroundStartMs !== null) {
+          backgroundStartMs = services.clock.getNow().getTime();
+        }
         store.setState({ isOwnerAuthenticated: true });
       }
       return result;
