@@ -16,7 +16,8 @@ import type { StoreContext } from '../StoreContext';
 import { createRowMetadata } from './createRowMetadata';
 import { callRelay } from './relayAccess';
 
-export type SendOutcome = 'saved' | 'awaitingReply' | 'storageFull';
+/** `discarded`: the message was deleted or answered before this call took effect. */
+export type SendOutcome = 'saved' | 'awaitingReply' | 'storageFull' | 'discarded';
 
 /** Sending resolves once the message is stored. The reply or the failure arrives in the state. */
 export interface ChatActions {
@@ -85,21 +86,27 @@ export function createChatActions(context: StoreContext): ChatActions {
     });
   }
 
-  async function submitMessage(message: ChatMessage): Promise<SendOutcome> {
+  async function submitMessage(
+    message: ChatMessage,
+    getChanges: (tables: Tables) => Partial<Tables>,
+  ): Promise<SendOutcome> {
     if (store.getState().inFlightMessageIds[message.threadId] !== undefined) {
       return 'awaitingReply';
     }
     const signal = database.getDeletionSignal();
     setInFlightMessageId(message.threadId, message.id);
     try {
-      const maxByteCount = MAX_TABLE_BYTE_COUNT - REPLY_RESERVE_BYTE_COUNT;
-      await database.writeTables((tables) => appendMessage(tables, message), maxByteCount);
+      await database.writeTables(getChanges, MAX_TABLE_BYTE_COUNT - REPLY_RESERVE_BYTE_COUNT);
     } catch (error) {
       setInFlightMessageId(message.threadId, undefined);
       if (error instanceof TableSizeError) {
         return 'storageFull';
       }
       throw error;
+    }
+    if (!store.getState().tables.chatMessages.includes(message)) {
+      setInFlightMessageId(message.threadId, undefined);
+      return 'discarded';
     }
 
     requestReply(message, signal)
@@ -121,7 +128,7 @@ export function createChatActions(context: StoreContext): ChatActions {
     },
 
     sendMessage(threadId, typedText) {
-      return submitMessage({
+      const message: ChatMessage = {
         ...createRowMetadata(services.clock),
         threadId,
         role: 'user',
@@ -129,12 +136,23 @@ export function createChatActions(context: StoreContext): ChatActions {
         approach: null,
         sayLine: null,
         status: 'pending',
-      });
+      };
+      return submitMessage(message, (tables) => appendMessage(tables, message));
     },
 
-    retryMessage(message) {
-      const createdAt = services.clock.getNow().toISOString();
-      return submitMessage({ ...message, status: 'pending', failureCause: undefined, createdAt });
+    retryMessage(failedMessage) {
+      const message: ChatMessage = {
+        ...failedMessage,
+        status: 'pending',
+        failureCause: undefined,
+        createdAt: services.clock.getNow().toISOString(),
+      };
+      return submitMessage(message, (tables) => {
+        const isUnanswered = tables.chatMessages.some(
+          ({ id, status }) => id === message.id && status !== 'sent',
+        );
+        return isUnanswered ? appendMessage(tables, message) : {};
+      });
     },
 
     deleteThreads(threadIds) {
