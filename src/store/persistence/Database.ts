@@ -45,7 +45,8 @@ export class Database {
 
   /**
    * Atomically writes the tables that `getChanges` returns. `getChanges` runs after all earlier
-   * writes, so it sees their result. A write that was queued behind a deletion is discarded.
+   * writes, so it sees their result. A write that was queued behind a deletion is discarded, and
+   * so is one without a profile: an Undo still on screen must not restore deleted data.
    */
   writeTables(
     getChanges: (tables: Tables) => Partial<Tables>,
@@ -53,9 +54,11 @@ export class Database {
   ): Promise<void> {
     const deletionSignal = this.getDeletionSignal();
     return this.enqueueTask(async () => {
-      const changes = deletionSignal.aborted ? {} : getChanges(this.store.getState().tables);
+      const { tables } = this.store.getState();
+      const changes = deletionSignal.aborted ? {} : getChanges(tables);
       const entries = this.serializeChanges(changes, maxByteCount);
-      if (Object.keys(entries).length === 0) {
+      const hasProfile = (changes.profile ?? tables.profile).length > 0;
+      if (Object.keys(entries).length === 0 || !hasProfile) {
         return;
       }
       if (this.isDeletionPending) {
