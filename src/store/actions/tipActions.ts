@@ -59,10 +59,11 @@ export function createTipActions({ store, database }: StoreContext): TipActions 
           return { completedActions: otherActions };
         }
         const actions = [...otherActions, completedActionSchema.parse(tip)];
+        const isAiRequested = dailyTips.some((row) => row.date === tip.date && row.isAiRequested);
         return {
           completedActions: actions.slice(-MAX_COMPLETED_ACTION_COUNT),
           // An AI tip can arrive between the tap and this write. The tip that was tapped stays.
-          dailyTips: upsertDailyTip(dailyTips, tip),
+          dailyTips: upsertDailyTip(dailyTips, { ...tip, isAiRequested }),
         };
       });
     },
