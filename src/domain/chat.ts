@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { LANGUAGES } from '@i18n/languages';
+
 import { MAX_CONTEXT_MESSAGE_COUNT } from './limits';
 import { normalizeLine } from './text';
 
@@ -27,6 +29,8 @@ export const chatMessageSchema = z.object({
   role: z.enum(['user', 'assistant']),
   /** The user's text. Empty in an assistant message, whose text is `approach` and `sayLine`. */
   body: z.string(),
+  /** The app's language when `body` was typed. Redaction needs it after a language change. */
+  language: z.enum(LANGUAGES).optional(),
   approach: z.string().nullable(),
   sayLine: z.string().nullable(),
   status: z.enum(['sent', 'pending', 'failed']),

@@ -12,6 +12,7 @@ import { normalizeText } from '@domain/text';
 
 import { TableSizeError } from '../persistence/tableFormat';
 import type { Tables } from '../persistence/tables';
+import { selectLanguage } from '../selectors';
 import type { StoreContext } from '../StoreContext';
 import { createRowMetadata } from './createRowMetadata';
 import { callRelay } from './relayAccess';
@@ -60,7 +61,7 @@ export function createChatActions(context: StoreContext): ChatActions {
     return callRelay(context, ({ client, installId, sharedFields, redactText }) => {
       const messages = contextMessages.map((row) => ({
         role: row.role,
-        body: redactText(getMessageText(row)).slice(0, MAX_REDACTED_MESSAGE_LENGTH),
+        body: redactText(getMessageText(row), row.language).slice(0, MAX_REDACTED_MESSAGE_LENGTH),
       }));
       return client.requestReply({ installId, ...sharedFields, messages }, signal);
     });
@@ -133,6 +134,7 @@ export function createChatActions(context: StoreContext): ChatActions {
         threadId,
         role: 'user',
         body: normalizeText(typedText),
+        language: selectLanguage(store.getState()),
         approach: null,
         sayLine: null,
         status: 'pending',

@@ -2,8 +2,9 @@ import { createRelayClient, type RelayClient, type RelayResult } from '@api/rela
 import { MAX_REDACTED_LABEL_LENGTH, type TipRequest } from '@api/relayContract';
 import { getCycleStatus } from '@domain/cycle';
 import { getFavouriteLabel } from '@domain/favourite';
-import { getPartnerNames } from '@domain/profile';
+import { getPartnerNames, type Profile } from '@domain/profile';
 import { createRedactor } from '@domain/redaction';
+import type { Language } from '@i18n/languages';
 
 import { getPartnerData, selectHasAiConsent } from '../selectors';
 import type { StoreContext } from '../StoreContext';
@@ -13,7 +14,20 @@ interface RelayAccess {
   installId: string;
   /** The fields that chat and tip requests share, already redacted. */
   sharedFields: TipRequest;
-  redactText(text: string): string;
+  /** Applies the rules of the selected language, and those of `typedLanguage` if it differs. */
+  redactText(text: string, typedLanguage?: Language): string;
+}
+
+function createProfileRedactor(profile: Profile): RelayAccess['redactText'] {
+  const partnerNames = getPartnerNames(profile);
+  const redactText = createRedactor({ partnerNames, language: profile.language });
+  return (text, typedLanguage = profile.language) => {
+    if (typedLanguage === profile.language) {
+      return redactText(text);
+    }
+    const redactTypedText = createRedactor({ partnerNames, language: typedLanguage });
+    return redactText(redactTypedText(text));
+  };
 }
 
 /** The only code that constructs a relay client. It does so only with stored consent. */
@@ -34,7 +48,7 @@ export async function callRelay<Data>(
   }
   const { profile, cycle, favourites, language } = partnerData;
   const { zone, cycleDay } = getCycleStatus(cycle, state.today);
-  const redactText = createRedactor({ partnerNames: getPartnerNames(profile), language });
+  const redactText = createProfileRedactor(profile);
   const labels = favourites.map((favourite) =>
     redactText(getFavouriteLabel(favourite, language)).slice(0, MAX_REDACTED_LABEL_LENGTH),
   );
