@@ -22,12 +22,14 @@ export function createNotificationOutput({
   notifier,
 }: Services): Output<NotificationPlan | null> {
   return {
-    selectInputs: ({ tables, notificationPermission }) => [
+    selectInputs: ({ tables, notificationPermission, now }) => [
       tables.profile,
       tables.periodStarts,
       tables.favourites,
       tables.dailyTips,
       notificationPermission,
+      // A reminder is scheduled as an instant, so it does not follow a change of time zone.
+      now.getTimezoneOffset(),
     ],
 
     buildValue({ tables, notificationPermission: permission }) {
