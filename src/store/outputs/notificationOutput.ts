@@ -21,6 +21,8 @@ export function createNotificationOutput({
   clock,
   notifier,
 }: Services): Output<NotificationPlan | null> {
+  let isCancellationPending = false;
+
   return {
     selectInputs: ({ tables, notificationPermission, now }) => [
       tables.profile,
@@ -52,8 +54,13 @@ export function createNotificationOutput({
     getComparisonKey: (plan) => JSON.stringify(plan),
 
     async writeValue(plan) {
-      if (plan === null) {
+      // Only cancelAll removes delivered notifications, so a later plan repeats one that failed.
+      isCancellationPending ||= plan === null;
+      if (isCancellationPending) {
         await notifier.cancelAll();
+        isCancellationPending = false;
+      }
+      if (plan === null) {
         return;
       }
       // Scheduling over the same ids leaves no moment without reminders, as cancelAll would.
