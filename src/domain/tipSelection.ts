@@ -21,7 +21,7 @@ export interface LocalTip {
 
 const FAVOURITE_INTERVAL_DAYS = 3;
 /** "Another idea" skips the automatic tips of the dates within this many days. */
-const EXCLUSION_RADIUS_DAYS = 4;
+export const EXCLUSION_RADIUS_DAYS = 4;
 /** The distance between the first alternatives of consecutive days. */
 const ALTERNATIVE_STRIDE = 3;
 

@@ -2,7 +2,7 @@ import { addDays } from '@domain/calendarDate';
 
 import { createRange } from '../../../test/fixtures/cycles';
 import { FORMAT_1_ROWS } from '../../../test/fixtures/storedData';
-import { restartStore, startStore } from '../../../test/startStore';
+import { flushTasks, restartStore, startStore } from '../../../test/startStore';
 
 it('keeps the tip of the day when a favourite is added', async () => {
   const app = await startStore();
@@ -11,6 +11,45 @@ it('keeps the tip of the day when a favourite is added', async () => {
   await app.actions.addFavourite({ category: 'drink', label: 'hot tea', presetId: null });
 
   expect(app.getTodayTip()).toEqual(expectedTip);
+});
+
+describe.each([1, 2, 3, 4])('a start that is logged %i days after the estimate', (delayDays) => {
+  /** Opens the app on each of the next `dayCount` days, and returns their tips. */
+  async function readNextTips(app, dayCount) {
+    const texts = [];
+    while (texts.length < dayCount) {
+      app.phone.clock.advanceTime(24 * 60 * 60 * 1000);
+      await flushTasks();
+      texts.push(app.getTodayTip().text);
+    }
+    return texts;
+  }
+
+  async function logLateStart() {
+    const app = await startStore({ now: '2026-06-29T09:00Z' });
+    await readNextTips(app, delayDays);
+    await app.actions.logPeriodStart(app.getState().today);
+    await flushTasks();
+    return app;
+  }
+
+  it('does not repeat the tips of the estimated period', async () => {
+    const app = await logLateStart();
+
+    await readNextTips(app, 7);
+
+    const texts = app.getTables().dailyTips.map(({ text }) => text);
+    expect(texts).toEqual([...new Set(texts)]);
+  });
+
+  it('schedules reminders with the tips that Today then shows', async () => {
+    const app = await logLateStart();
+    const bodies = app.getScheduledNotifications().map(({ body }) => body);
+
+    const texts = await readNextTips(app, 7);
+
+    expect(bodies).toEqual(texts.map((text) => expect.stringContaining(text)));
+  });
 });
 
 describe('chooseAnotherLocalTip', () => {
