@@ -121,35 +121,40 @@ async function runTrials(operation, kind) {
 }
 
 describe.each(OPERATIONS)('$name', (operation) => {
+  const trials = {};
+
+  beforeAll(async () => {
+    trials.failure = await runTrials(operation, 'failure');
+    trials.termination = await runTrials(operation, 'termination');
+  });
+
   it('is complete after a restart without a fault', async () => {
     const { restartedStageIndex } = await runTrial(operation, null);
 
     expect(restartedStageIndex).toBe(operation.stages.length - 1);
   });
 
-  it('shows the same data before and after a restart when any call fails', async () => {
-    for (const trial of await runTrials(operation, 'failure')) {
+  it('shows the same data before and after a restart when any call fails', () => {
+    for (const trial of trials.failure) {
       expect(trial.restartedStageIndex).toBe(trial.shownStageIndex);
     }
   });
 
-  it('loses nothing that was shown when the app ends after any call', async () => {
-    for (const trial of await runTrials(operation, 'termination')) {
+  it('loses nothing that was shown when the app ends after any call', () => {
+    for (const trial of trials.termination) {
       expect(trial.restartedStageIndex).toBeGreaterThanOrEqual(trial.shownStageIndex);
     }
   });
 
   describe.each(['failure', 'termination'])('with a %s at each storage call', (kind) => {
-    it('never confirms a change that the restart lacks', async () => {
-      const trials = await runTrials(operation, kind);
-
-      expect(trials).not.toContainEqual(
+    it('never confirms a change that the restart lacks', () => {
+      expect(trials[kind]).not.toContainEqual(
         expect.objectContaining({ isConfirmed: true, restartedStageIndex: 0 }),
       );
     });
 
-    it('restarts without an error or a recovery', async () => {
-      for (const { restartedApp } of await runTrials(operation, kind)) {
+    it('restarts without an error or a recovery', () => {
+      for (const { restartedApp } of trials[kind]) {
         expect(restartedApp.getState()).toMatchObject({
           loadStatus: { core: 'ready', chat: 'ready' },
           hasRecoveredData: false,
@@ -157,8 +162,8 @@ describe.each(OPERATIONS)('$name', (operation) => {
       }
     });
 
-    it('restarts with reminders, a widget snapshot and stored keys only if it is set up', async () => {
-      for (const { restartedApp } of await runTrials(operation, kind)) {
+    it('restarts with reminders, a widget snapshot and stored keys only if it is set up', () => {
+      for (const { restartedApp } of trials[kind]) {
         const isSetUp = getPartnerData(restartedApp.getTables()) !== null;
 
         expect(restartedApp.getScheduledNotifications()).toHaveLength(isSetUp ? 7 : 0);
