@@ -7,7 +7,7 @@ import type { StoreContext } from '../StoreContext';
 import { callRelay } from './relayAccess';
 
 /** `unavailable`: consent, Premium or a connection is missing, so no request was made. */
-export type AiTipOutcome = 'received' | 'failed' | 'unavailable';
+type AiTipOutcome = 'received' | 'failed' | 'unavailable';
 
 export interface AiTipActions {
   /** Makes the automatic request, at most once per date. */

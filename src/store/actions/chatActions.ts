@@ -18,7 +18,7 @@ import { createRowMetadata } from './createRowMetadata';
 import { callRelay } from './relayAccess';
 
 /** `discarded`: the message was deleted or answered before this call took effect. */
-export type SendOutcome = 'saved' | 'awaitingReply' | 'storageFull' | 'discarded';
+type SendOutcome = 'saved' | 'awaitingReply' | 'storageFull' | 'discarded';
 
 /** Sending resolves once the message is stored. The reply or the failure arrives in the state. */
 export interface ChatActions {
