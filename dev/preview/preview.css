@@ -44,6 +44,10 @@ body,
   scrollbar-width: none;
 }
 
+:where(.phone [dir]) {
+  min-width: 0;
+}
+
 .phone :is(input, textarea) {
   field-sizing: content;
   outline: none;

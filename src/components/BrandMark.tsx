@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useTheme } from '@context/ThemeContext';
 import { DEFAULT_CYCLE_LENGTHS } from '@domain/cycleLengths';
@@ -6,11 +6,19 @@ import { DEFAULT_CYCLE_LENGTHS } from '@domain/cycleLengths';
 import { CycleDial } from './CycleDial';
 import { HeartHandshakeIcon } from './ui/icons';
 
-export function BrandMark({ size }: { size: number }): ReactElement {
+interface BrandMarkProps {
+  size: number;
+  /** Replaces the icon in the ring. */
+  children?: ReactNode;
+}
+
+export function BrandMark({ size, children }: BrandMarkProps): ReactElement {
   const theme = useTheme();
   return (
     <CycleDial lengths={DEFAULT_CYCLE_LENGTHS} size={size} strokeWidth={size * 0.09}>
-      <HeartHandshakeIcon color={theme.brand.text} size={size * 0.34} strokeWidth={1.8} />
+      {children ?? (
+        <HeartHandshakeIcon color={theme.brand.text} size={size * 0.34} strokeWidth={1.8} />
+      )}
     </CycleDial>
   );
 }

@@ -22,7 +22,8 @@ export type MainParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   Favourites: undefined;
   Help: undefined;
-  LogPeriod: { initialDate: CalendarDate } | undefined;
+  /** Today is selected by default. A null `initialDate` selects nothing. */
+  LogPeriod: { initialDate: CalendarDate | null } | undefined;
   Paywall: undefined;
   Privacy: undefined;
   RecentActions: undefined;

@@ -18,6 +18,7 @@ export interface Theme {
   surfaceMuted: string;
   border: string;
   scrim: string;
+  switchTrack: string;
   text: string;
   textSecondary: string;
   textCaption: string;
@@ -36,6 +37,7 @@ export const LIGHT_THEME: Theme = {
   surfaceMuted: '#F1EDE7',
   border: '#EAE5E0',
   scrim: '#241F2B80',
+  switchTrack: '#98929C',
   text: '#241F2B',
   textSecondary: '#5C5661',
   textCaption: '#6B6570',
@@ -58,6 +60,7 @@ export const DARK_THEME: Theme = {
   surfaceMuted: '#212428',
   border: '#2C3036',
   scrim: '#000000B3',
+  switchTrack: '#666B73',
   text: '#E6E8EA',
   textSecondary: '#A8ADB3',
   textCaption: '#969BA2',

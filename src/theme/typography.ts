@@ -15,6 +15,7 @@ export const TEXT_STYLES = StyleSheet.create({
   display: { fontFamily: bold, fontSize: 34, lineHeight: 38, letterSpacing: -0.6 },
   title: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   heading: { fontFamily: bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  action: { fontFamily: bold, fontSize: 19, lineHeight: 24, letterSpacing: -0.2 },
   body: { fontFamily: regular, fontSize: 17, lineHeight: 24 },
   bodyStrong: { fontFamily: semibold, fontSize: 17, lineHeight: 24 },
   secondary: { fontFamily: regular, fontSize: 15, lineHeight: 21 },

@@ -32,6 +32,7 @@ export function CardList<Item>({
       keyExtractor={getKey}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       // A row that is added at the top should come into view.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}

@@ -60,6 +60,7 @@ export function Screen({
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            tabIndex={0}
           >
             {children}
           </ScrollView>

@@ -30,7 +30,12 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
       {children}
       <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
         {message && (
-          <View style={{ marginBottom: insets.bottom + BOTTOM_OFFSET }}>
+          <View
+            style={[
+              !message.action && styles.passThrough,
+              { marginBottom: insets.bottom + BOTTOM_OFFSET },
+            ]}
+          >
             <Snackbar message={message} onDismiss={() => setMessage(null)} />
           </View>
         )}
@@ -41,4 +46,5 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
 
 const styles = StyleSheet.create({
   layer: { justifyContent: 'flex-end', paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'none' },
 });

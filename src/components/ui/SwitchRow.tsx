@@ -21,8 +21,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) }],
   }));
-  const trackColor = isOn ? theme.brand.text : theme.border;
-  const thumbColor = isOn ? theme.onBrand : theme.textCaption;
+  const trackColor = isOn ? theme.brand.text : theme.switchTrack;
+  const thumbColor = isOn ? theme.onBrand : theme.surface;
 
   return (
     <ListRow
@@ -40,6 +40,6 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: RADIUS.pill, padding: 4, width: 50 },
-  thumb: { borderRadius: RADIUS.pill, height: 22, width: 22 },
+  track: { borderRadius: RADIUS.pill, padding: 3, width: 50 },
+  thumb: { borderRadius: RADIUS.pill, height: 24, width: 24 },
 });

@@ -7,8 +7,9 @@ import { PartnerNameField } from '@components/PartnerNameField';
 import { Banner, Button } from '@components/ui';
 import { ShieldCheckIcon } from '@components/ui/icons';
 import { useTheme } from '@context/ThemeContext';
-import { isPartnerNameTooLong } from '@domain/profile';
+import { isPartnerNameTooLong, toPartnerName } from '@domain/profile';
 
+import { Monogram } from './components/Monogram';
 import { SetupStep } from './components/SetupStep';
 import { useSetupDraft } from './SetupDraftContext';
 
@@ -42,6 +43,7 @@ export function SetupNameScreen(): ReactElement {
         onSubmit={openNextStep}
       />
       <Banner icon={ShieldCheckIcon} tone={theme.brand} text={t('setup.namePrivacy')} />
+      <Monogram name={toPartnerName(draft.typedName)} />
     </SetupStep>
   );
 }

@@ -50,11 +50,7 @@ export function Paywall(): ReactElement {
         </View>
       )}
       <View style={styles.controls}>
-        {isPremium ? (
-          <Button label={t('common.done')} onPress={navigation.goBack} />
-        ) : (
-          <PurchaseControls />
-        )}
+        {!isPremium && <PurchaseControls />}
         <View style={styles.links}>
           {!isPremium && (
             <TextButton
@@ -66,6 +62,7 @@ export function Paywall(): ReactElement {
           <TextButton label={t('paywall.terms')} onPress={openTerms} />
           <TextButton label={t('privacy.title')} onPress={() => navigation.navigate('Privacy')} />
         </View>
+        {isPremium && <Button label={t('common.done')} onPress={navigation.goBack} />}
       </View>
     </>
   );
@@ -73,7 +70,7 @@ export function Paywall(): ReactElement {
 
 const styles = StyleSheet.create({
   freeFeatures: { gap: SPACING.sm },
-  controls: { gap: SPACING.sm, marginBottom: -SPACING.md, marginTop: 'auto' },
+  controls: { gap: SPACING.sm, marginBottom: -SPACING.sm, marginTop: 'auto' },
   links: {
     columnGap: SPACING.xl,
     flexDirection: 'row',

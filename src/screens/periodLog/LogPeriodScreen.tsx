@@ -39,7 +39,9 @@ export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPerio
   const showSnackbar = useSnackbar();
   const periodStarts = useAppState((state) => state.tables.periodStarts);
   const listRef = useRef<FlashListRef<PeriodStart>>(null);
-  const [date, setDate] = useState<CalendarDate | null>(route.params?.initialDate ?? today);
+  const [date, setDate] = useState<CalendarDate | null>(
+    route.params ? route.params.initialDate : today,
+  );
   const [editedId, setEditedId] = useState<string | null>(null);
 
   const editedStart = periodStarts.find(({ id }) => id === editedId) ?? null;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InfoCard } from '@components/InfoCard';
 import { BulletRow, Divider, NavigationBar, Screen, Text } from '@components/ui';
-import { ChevronRightIcon, LifeBuoyIcon, PhoneIcon, StethoscopeIcon } from '@components/ui/icons';
+import { LifeBuoyIcon, MinusIcon, PhoneIcon, StethoscopeIcon } from '@components/ui/icons';
 
 const TOPICS = [
   { key: 'emergency', icon: PhoneIcon },
@@ -19,7 +19,7 @@ export function HelpScreen(): ReactElement {
       {TOPICS.map(({ key, icon }) => (
         <InfoCard key={key} icon={icon} title={t(`help.${key}.title`)}>
           {t(`help.${key}.signs`, { returnObjects: true }).map((text) => (
-            <BulletRow key={text} icon={ChevronRightIcon} text={text} />
+            <BulletRow key={text} icon={MinusIcon} text={text} />
           ))}
           <Divider />
           <Text variant="secondaryStrong">{t(`help.${key}.advice`)}</Text>

@@ -1,12 +1,18 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, NavigationBar, Screen, StateMessage } from '@components/ui';
 import { CrownIcon, EllipsisIcon, MessageCircleHeartIcon } from '@components/ui/icons';
+import { ZoneBadge } from '@components/ZoneBadge';
 import { useAppState } from '@context/AppStoreContext';
+import { usePartnerData } from '@context/PartnerDataContext';
 import { useSheet } from '@context/SheetContext';
+import { getCycleStatus } from '@domain/cycle';
+import { useToday } from '@hooks/useToday';
 import type { MainScreenProps } from '@navigation/routes';
 import { selectIsPremium } from '@store/selectors';
+import { SPACING } from '@theme/layout';
 
 import { Composer } from './components/Composer';
 import { MessageList } from './components/MessageList';
@@ -16,6 +22,7 @@ export function ThreadScreen({ navigation, route }: MainScreenProps<'Thread'>): 
   const { threadId, initialDraft = '' } = route.params;
   const { t } = useTranslation();
   const { openSheet } = useSheet();
+  const { zone } = getCycleStatus(usePartnerData().cycle, useToday());
   const isPremium = useAppState(selectIsPremium);
   const thread = useAppState((state) =>
     state.tables.chatThreads.findLast(({ id }) => id === threadId),
@@ -40,12 +47,17 @@ export function ThreadScreen({ navigation, route }: MainScreenProps<'Thread'>): 
     <Screen
       hasOwnScrolling={messages.length > 0}
       header={
-        <NavigationBar
-          title={thread?.title ?? t('wingman.newChat')}
-          accessory={
-            <IconButton icon={EllipsisIcon} label={t('wingman.options')} onPress={openOptions} />
-          }
-        />
+        <>
+          <NavigationBar
+            title={thread?.title ?? t('wingman.newChat')}
+            accessory={
+              <IconButton icon={EllipsisIcon} label={t('wingman.options')} onPress={openOptions} />
+            }
+          />
+          <View style={styles.zone}>
+            <ZoneBadge zone={zone} />
+          </View>
+        </>
       }
       footer={
         isPremium ? (
@@ -75,3 +87,7 @@ export function ThreadScreen({ navigation, route }: MainScreenProps<'Thread'>): 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  zone: { alignItems: 'center', paddingBottom: SPACING.sm },
+});

@@ -40,11 +40,11 @@ export function ZonesScreen({
           ))}
         </View>
       </FadeInView>
+      <EstimateNotice />
       <View onLayout={({ nativeEvent }) => setCalendarOffset(nativeEvent.layout.y)}>
         {/* The key resets the month and the selection when the date changes. */}
         <ZoneCalendar key={today} />
       </View>
-      <EstimateNotice />
     </Screen>
   );
 }

@@ -50,7 +50,7 @@ export function CycleSection(): ReactElement {
       <ListRow
         icon={CalendarIcon}
         title={t('settings.periodHistory')}
-        onPress={() => navigation.navigate('LogPeriod')}
+        onPress={() => navigation.navigate('LogPeriod', { initialDate: null })}
       />
       <ListRow
         icon={HeartIcon}

@@ -21,6 +21,12 @@ export function ReminderSection(): ReactElement {
   const { notifyEnabled, notifyTime, hideReminderDetails } = usePartnerData().profile;
   const permission = useAppState((state) => state.notificationPermission);
   const [updateProfile] = useTask(actions.updateProfile);
+  const [setReminderEnabled] = useTask(async (isEnabled: boolean) => {
+    await actions.updateProfile({ notifyEnabled: isEnabled });
+    if (isEnabled) {
+      await actions.requestNotificationPermission();
+    }
+  });
   const [openSystemSettings] = useTask(() => links.openSystemSettings(), t('common.linkFailed'));
   const [openExactTimeSettings] = useTask(
     () => notifier.openExactTimeSettings(),
@@ -49,7 +55,7 @@ export function ReminderSection(): ReactElement {
         icon={BellIcon}
         title={t('settings.dailyReminder')}
         isOn={notifyEnabled}
-        onChange={(isOn) => updateProfile({ notifyEnabled: isOn })}
+        onChange={setReminderEnabled}
       />
       <ListRow
         icon={ClockIcon}

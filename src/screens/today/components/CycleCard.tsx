@@ -70,7 +70,7 @@ export function CycleCard(): ReactElement {
   return (
     <Card isHero style={styles.card}>
       <View style={styles.summary}>
-        <DayDial lengths={cycle} status={status} size={172} />
+        <DayDial lengths={cycle} status={status} size={164} />
         <ZoneBadge zone={status.zone} />
         <Text variant="bodyStrong" isCentered style={styles.countdown}>
           {countdownText}
@@ -89,7 +89,7 @@ export function CycleCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: SPACING.sm },
+  card: { gap: 0, paddingBottom: SPACING.md, paddingTop: SPACING.sm },
   summary: { alignItems: 'center' },
   countdown: { marginTop: SPACING.sm },
   rangeLine: {
@@ -98,6 +98,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
+    // The link's touch target is taller than its text, and can overlap the countdown.
+    marginTop: -10,
   },
   compactSummary: {
     alignItems: 'center',

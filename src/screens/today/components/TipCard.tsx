@@ -37,10 +37,12 @@ export function TipCard({
             {t('tip.title')}
           </Text>
           {tip.source === 'ai' && (
-            <Badge label={t('tip.aiLabel')} icon={SparklesIcon} tone={theme.premium} />
+            <View style={styles.badge}>
+              <Badge label={t('tip.aiLabel')} icon={SparklesIcon} tone={theme.premium} />
+            </View>
           )}
         </View>
-        <Text variant="heading" testID="tip-text">
+        <Text variant="action" testID="tip-text">
           {tip.text}
         </Text>
         <Text variant="secondary">{reason}</Text>
@@ -83,6 +85,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
+  // The badge arrives later than the card, and must not move the text.
+  badge: { marginVertical: -6 },
   doneRow: {
     alignItems: 'center',
     borderRadius: RADIUS.tile,

@@ -50,7 +50,7 @@ export function WeekForecast(): ReactElement {
           return (
             <View key={date} style={styles.day}>
               <Text variant={isToday ? 'captionStrong' : 'caption'} allowFontScaling={false}>
-                {formatDate(date, 'weekday')}
+                {isToday ? t('today.weekToday') : formatDate(date, 'weekday')}
               </Text>
               <View
                 style={[

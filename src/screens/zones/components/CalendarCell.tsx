@@ -12,7 +12,7 @@ import { MIN_TOUCH_SIZE, RADIUS } from '@theme/layout';
 import { LIMITED_FONT_SCALE } from '@theme/typography';
 
 import { describeCalendarDay } from '../describeCalendarDay';
-import { getPeriodStartStyle } from './periodStartStyle';
+import { getDayMarkerStyle } from './dayMarker';
 
 interface CalendarCellProps {
   day: CalendarDay;
@@ -44,6 +44,7 @@ export function CalendarCell({
     ? theme.zone[position.zone]
     : { tint: theme.surface, text: theme.textCaption };
   const ZoneIcon = position && isBandStart ? ZONE_ICONS[position.zone] : null;
+  const marker = isToday && periodStart !== 'logged' ? 'today' : periodStart;
   const dateLabel = formatDate(date, 'weekdayDayMonth');
   const labelParts = [dateLabel, describeCalendarDay(day, t)];
 
@@ -63,17 +64,16 @@ export function CalendarCell({
           { backgroundColor: tone.tint },
         ]}
       >
-        <View style={[styles.circle, periodStart && getPeriodStartStyle(periodStart, theme)]}>
+        <View style={[styles.marker, marker && getDayMarkerStyle(marker, theme)]}>
           <Text
             variant="secondaryStrong"
-            color={periodStart === 'logged' ? theme.surface : tone.text}
+            color={marker === 'logged' || marker === 'today' ? theme.surface : tone.text}
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-            style={isToday && styles.today}
           >
             {toMoment(date).date()}
           </Text>
         </View>
-        {isSelected && <View style={[styles.selection, { borderColor: theme.text }]} />}
+        {isSelected && <View style={[styles.selection, { borderColor: theme.brand.text }]} />}
       </View>
       {ZoneIcon && (
         <View style={[styles.zoneIcon, { backgroundColor: theme.surface }]}>
@@ -90,14 +90,7 @@ const styles = StyleSheet.create({
   band: { alignItems: 'center', height: BAND_HEIGHT, justifyContent: 'center' },
   bandStart: { borderBottomLeftRadius: BAND_RADIUS, borderTopLeftRadius: BAND_RADIUS },
   bandEnd: { borderBottomRightRadius: BAND_RADIUS, borderTopRightRadius: BAND_RADIUS },
-  circle: {
-    alignItems: 'center',
-    borderRadius: 15,
-    height: 30,
-    justifyContent: 'center',
-    width: 30,
-  },
-  today: { textDecorationLine: 'underline' },
+  marker: { alignItems: 'center', height: 28, justifyContent: 'center', width: 28 },
   selection: {
     borderRadius: BAND_RADIUS,
     borderWidth: 2,

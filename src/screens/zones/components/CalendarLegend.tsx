@@ -8,9 +8,7 @@ import { useTheme } from '@context/ThemeContext';
 import { ZONES } from '@domain/zone';
 import { SPACING } from '@theme/layout';
 
-import { getPeriodStartStyle } from './periodStartStyle';
-
-const START_SOURCES = ['logged', 'estimated'] as const;
+import { DAY_MARKERS, getDayMarkerStyle } from './dayMarker';
 
 export function CalendarLegend(): ReactElement {
   const { t } = useTranslation();
@@ -24,10 +22,12 @@ export function CalendarLegend(): ReactElement {
           <Text variant="caption">{t(`zone.${zone}.name`)}</Text>
         </View>
       ))}
-      {START_SOURCES.map((source) => (
-        <View key={source} style={styles.item}>
-          <View style={[styles.circle, getPeriodStartStyle(source, theme)]} />
-          <Text variant="caption">{t(`calendar.${source}Start`)}</Text>
+      {DAY_MARKERS.map((marker) => (
+        <View key={marker} style={styles.item}>
+          <View style={[styles.marker, getDayMarkerStyle(marker, theme)]} />
+          <Text variant="caption">
+            {marker === 'today' ? t('common.today') : t(`calendar.${marker}Start`)}
+          </Text>
         </View>
       ))}
     </View>
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   item: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs, maxWidth: '100%' },
-  circle: { borderRadius: 7, height: 14, width: 14 },
+  marker: { height: 14, width: 14 },
 });
