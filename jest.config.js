@@ -38,5 +38,11 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/{relay/src,dev,scripts,test/native}/**/*.test.ts'],
     },
+    {
+      displayName: 'chromium',
+      testMatch: ['<rootDir>/test/e2e/*.test.ts'],
+      globalSetup: '<rootDir>/test/e2e/globalSetup.ts',
+      globalTeardown: '<rootDir>/test/e2e/globalTeardown.ts',
+    },
   ],
 };

@@ -1,0 +1,3 @@
+export default function stopProductionPreview() {
+  return globalThis.productionPreview.close();
+}
