@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import { addDays, toCalendarDate } from './calendarDate';
-import { type Cycle, getCycleStatus } from './cycle';
+import { type Cycle, getCyclePositions, getCycleStatus } from './cycle';
 import type { Entitlement } from './entitlement';
 import type { WidgetEntry, WidgetSnapshot } from './widgetSnapshot';
+import type { Zone } from './zone';
 
 interface SnapshotInput {
   cycle: Cycle;
@@ -15,24 +16,32 @@ interface SnapshotInput {
 /** Three cycles of the maximum length, after which every anchor is stale. */
 const ENTRY_COUNT = 135;
 
+/** The entries repeat few distinct texts, and translating one costs more than the rest of an entry. */
+function memoizeText<Key>(getText: (key: Key) => string): (key: Key) => string {
+  const texts = new Map<Key, string>();
+  return (key) => {
+    const text = texts.get(key) ?? getText(key);
+    texts.set(key, text);
+    return text;
+  };
+}
+
 export function buildWidgetSnapshot({ cycle, entitlement, now, t }: SnapshotInput): WidgetSnapshot {
   const today = toCalendarDate(now);
   const cycleLengthLabel = t('cycle.ofLength', { length: cycle.cycleLength });
+  const getZoneName = memoizeText((zone: Zone) => t(`zone.${zone}.name`));
+  const getCountdownLabel = memoizeText((count: number) => t('cycle.periodIn', { count }));
 
-  const entries = Array.from({ length: ENTRY_COUNT }, (_, index): WidgetEntry => {
-    const date = addDays(today, index);
-    const status = getCycleStatus(cycle, date);
-    return {
-      date,
-      zone: status.zone,
-      cycleDay: status.cycleDay,
-      zoneName: t(`zone.${status.zone}.name`),
-      cycleLengthLabel: status.isOverdue ? '' : cycleLengthLabel,
-      countdownLabel: status.isOverdue
-        ? t('cycle.notStarted')
-        : t('cycle.periodIn', { count: status.daysToNext }),
-    };
-  });
+  const entries = getCyclePositions(cycle, today, ENTRY_COUNT).map(
+    ({ zone, cycleDay, daysToNext, isOverdue }, index): WidgetEntry => ({
+      date: addDays(today, index),
+      zone,
+      cycleDay,
+      zoneName: getZoneName(zone),
+      cycleLengthLabel: isOverdue ? '' : cycleLengthLabel,
+      countdownLabel: isOverdue ? t('cycle.notStarted') : getCountdownLabel(daysToNext),
+    }),
+  );
 
   const { cycleDay, zone, daysToNext } = getCycleStatus(cycle, today);
   return {

@@ -9,11 +9,10 @@ export interface Cycle extends CycleLengths {
   overdueConfirmedDate: CalendarDate | null;
 }
 
-export interface CycleStatus {
+interface CyclePosition {
   cycleDay: number;
   zone: Zone;
   daysToNext: number;
-  nextPeriodDate: CalendarDate;
   isAnchorStale: boolean;
   /** True when `cycleDay` exceeds `cycleLength`. */
   isOverdue: boolean;
@@ -21,6 +20,10 @@ export interface CycleStatus {
   cycleDayCount: number;
   /** The number of estimated period starts between the anchor and the date, inclusive. */
   estimatedStartCount: number;
+}
+
+export interface CycleStatus extends CyclePosition {
+  nextPeriodDate: CalendarDate;
 }
 
 const STALE_CYCLE_COUNT = 3;
@@ -34,12 +37,12 @@ function getAnchorCycleDayCount({ anchorDate, cycleLength, overdueConfirmedDate 
   return cycleLength + Math.min(Math.max(overdueDayCount, 0), MAX_OVERDUE_DAY_COUNT);
 }
 
-/** Returns the estimated position of `date` in the cycle. A date before the anchor is day 1. */
-export function getCycleStatus(cycle: Cycle, date: CalendarDate): CycleStatus {
-  const { anchorDate, cycleLength } = cycle;
-  const elapsedDays = getDaysBetween(anchorDate, date);
-  const anchorCycleDayCount = getAnchorCycleDayCount(cycle);
-
+function getPosition(
+  cycle: Cycle,
+  anchorCycleDayCount: number,
+  elapsedDays: number,
+): CyclePosition {
+  const { cycleLength } = cycle;
   const isAnchorCycle = elapsedDays < anchorCycleDayCount;
   const estimatedStartCount = isAnchorCycle
     ? 0
@@ -52,10 +55,29 @@ export function getCycleStatus(cycle: Cycle, date: CalendarDate): CycleStatus {
     cycleDay,
     zone: getZone(cycleDay, cycle),
     daysToNext,
-    nextPeriodDate: addDays(date, daysToNext),
     isAnchorStale: elapsedDays > STALE_CYCLE_COUNT * cycleLength,
     isOverdue: cycleDay > cycleLength,
     cycleDayCount,
     estimatedStartCount,
   };
+}
+
+/** Returns the estimated position of `date` in the cycle. A date before the anchor is day 1. */
+export function getCycleStatus(cycle: Cycle, date: CalendarDate): CycleStatus {
+  const elapsedDays = getDaysBetween(cycle.anchorDate, date);
+  const position = getPosition(cycle, getAnchorCycleDayCount(cycle), elapsedDays);
+  return { ...position, nextPeriodDate: addDays(date, position.daysToNext) };
+}
+
+/** Like `getCycleStatus` for `dayCount` consecutive dates, but parses the dates only once. */
+export function getCyclePositions(
+  cycle: Cycle,
+  firstDate: CalendarDate,
+  dayCount: number,
+): CyclePosition[] {
+  const elapsedDays = getDaysBetween(cycle.anchorDate, firstDate);
+  const anchorCycleDayCount = getAnchorCycleDayCount(cycle);
+  return Array.from({ length: dayCount }, (_, index) =>
+    getPosition(cycle, anchorCycleDayCount, elapsedDays + index),
+  );
 }
