@@ -48,6 +48,12 @@ body,
   min-width: 0;
 }
 
+/* An inactive screen keeps its size. Without one, FlashList would render every row. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .phone :is(input, textarea) {
   field-sizing: content;
   outline: none;
