@@ -16,7 +16,6 @@ export { InlineError } from './InlineError';
 export { ListRow } from './ListRow';
 export { ListSection } from './ListSection';
 export { NavigationBar } from './NavigationBar';
-export { NumberStepper } from './NumberStepper';
 export { Screen } from './Screen';
 export { ScreenTitle } from './ScreenTitle';
 export { SectionTitle } from './SectionTitle';
