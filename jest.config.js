@@ -25,6 +25,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Acceptance tests grow a worker to 2.7 GB, which it cannot free within Jest's exit timeout.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       displayName: 'unit',
