@@ -37,7 +37,7 @@ export function createFullChats(): Pick<Tables, 'chatThreads' | 'chatMessages'> 
 export function createLargeDataSet(
   anchorDate: CalendarDate,
   today: CalendarDate,
-): Omit<Tables, 'profile' | 'entitlement'> {
+): Omit<Tables, 'profile' | 'partnerNames' | 'entitlement'> {
   // Each start is up to three days early, so the cycle lengths vary.
   const periodStarts = Array.from({ length: TEN_YEARS_OF_CYCLES }, (_, index) =>
     createPeriodStart(

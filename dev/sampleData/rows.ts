@@ -21,7 +21,6 @@ export function createProfile(changes: Partial<Profile> = {}): Profile {
     ...DEFAULT_CYCLE_LENGTHS,
     id: 'profile',
     partnerName: null,
-    formerPartnerNames: [],
     overdueConfirmedDate: null,
     previousOverdueConfirmedDate: null,
     suggestionAnchorDate: null,

@@ -8,6 +8,7 @@ import { buildNotificationSchedule } from './notificationSchedule';
 function buildSchedule(now, changes = {}) {
   return buildNotificationSchedule({
     reminder: { notifyTime: '08:00', hideReminderDetails: false },
+    partnerNames: [],
     tipContext: createTipContext(),
     dailyTips: [],
     now: new Date(now),

@@ -14,8 +14,6 @@ export const profileSchema = z
   .object({
     id: z.string(),
     partnerName: z.string().nullable(),
-    /** Names stored before a rename. Saved chats can contain them, so redaction needs them. */
-    formerPartnerNames: z.array(z.string()),
     cycleLength: z.int().min(CYCLE_LENGTH_RANGE.min).max(CYCLE_LENGTH_RANGE.max),
     periodLength: z.int().min(PERIOD_LENGTH_RANGE.min).max(PERIOD_LENGTH_RANGE.max),
     overdueConfirmedDate: calendarDateSchema.nullable(),
@@ -47,7 +45,8 @@ export function toPartnerName(typedName: string): string | null {
   return normalizeLine(typedName) || null;
 }
 
-/** Returns the current name and all former names. */
-export function getPartnerNames({ partnerName, formerPartnerNames }: Profile): string[] {
-  return partnerName === null ? formerPartnerNames : [partnerName, ...formerPartnerNames];
-}
+/**
+ * Every name that has been stored. Chats and favourites can contain any of them, and can outlive
+ * an unreadable profile, so the names have a table of their own.
+ */
+export const partnerNameSchema = z.object({ name: z.string() });

@@ -49,3 +49,10 @@ export function createRedactor({
 export function redactText(text: string, options: RedactionOptions): string {
   return createRedactor(options)(text);
 }
+
+export function containsPartnerName(
+  text: string,
+  { partnerNames, language }: RedactionOptions,
+): boolean {
+  return getFoldedTexts(text).flatMap(createNameFinder(partnerNames, language)).length > 0;
+}

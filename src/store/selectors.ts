@@ -37,6 +37,15 @@ export function getPartnerData(
   };
 }
 
+/** Returns the current name and all former names. */
+export function getPartnerNames(tables: Pick<Tables, 'profile' | 'partnerNames'>): string[] {
+  const names = [
+    ...tables.partnerNames.map(({ name }) => name),
+    ...tables.profile.flatMap(({ partnerName }) => partnerName ?? []),
+  ];
+  return [...new Set(names)];
+}
+
 export function getDailyTip(tables: Tables, date: CalendarDate): DailyTip | null {
   const partnerData = getPartnerData(tables);
   return partnerData && resolveDailyTip(partnerData, tables.dailyTips, date);

@@ -139,6 +139,19 @@ describe('the period history', () => {
     expect(screen.getAllByText('28 days')).toHaveLength(2);
     expect(screen.queryByText('A start may be missing here')).toBeNull();
   });
+
+  it('restores "Not yet" when deleting the latest start is undone', async () => {
+    await renderApp({ startDates: ['2026-05-04', '2026-06-01'], now: '2026-07-01T09:00' });
+    await pressButton('Not yet');
+    await pressButton('Log period');
+    await pressButton('Options for 1 Jun');
+    await pressButton('Delete entry');
+
+    await pressButton('Undo');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Day 31')).toBeOnTheScreen();
+  });
 });
 
 describe('the suggested cycle length', () => {

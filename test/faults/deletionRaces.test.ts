@@ -139,7 +139,10 @@ describe('Delete all data', () => {
 
   it.each([
     ['a favourite', (actions) => actions.saveFavourite(TEA)],
-    ['a period start', (actions) => actions.restorePeriodStart(createPeriodStart('2026-05-04'))],
+    [
+      'a period start',
+      (actions) => actions.restorePeriodStart(createPeriodStart('2026-05-04'), null),
+    ],
   ])('ignores a later Undo that would restore %s', async (_, undoDeletion) => {
     const app = await startStore();
     await app.actions.deleteAllData();

@@ -37,6 +37,7 @@ const timeArbitrary = fc
 
 function buildSchedule(now, notifyTime) {
   return buildNotificationSchedule({
+    partnerNames: [],
     reminder: { notifyTime, hideReminderDetails: true },
     tipContext: createTipContext(),
     dailyTips: [],

@@ -90,7 +90,7 @@ describe('editing the history', () => {
     const [periodStart] = app.getTables().periodStarts;
     await app.actions.deletePeriodStart(periodStart.id);
 
-    await app.actions.restorePeriodStart(periodStart);
+    await app.actions.restorePeriodStart(periodStart, null);
 
     expect(getStoredDates(app)).toEqual(['2026-05-04', '2026-06-01']);
   });

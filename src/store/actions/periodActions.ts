@@ -10,7 +10,11 @@ export interface PeriodActions {
   movePeriodStart(id: string, startDate: CalendarDate): Promise<void>;
   /** Does nothing if the entry is the only one. */
   deletePeriodStart(id: string): Promise<void>;
-  restorePeriodStart(periodStart: PeriodStart): Promise<void>;
+  /** Undoes a deletion. `overdueConfirmedDate` is the value from before it. */
+  restorePeriodStart(
+    periodStart: PeriodStart,
+    overdueConfirmedDate: CalendarDate | null,
+  ): Promise<void>;
 }
 
 type PeriodTables = Pick<Tables, 'profile' | 'periodStarts'>;
@@ -47,11 +51,14 @@ export function createPeriodActions({ services, database }: StoreContext): Perio
         rows.length > 1 ? rows.filter((row) => row.id !== id) : rows,
       );
     },
-    restorePeriodStart(periodStart) {
-      return writePeriodStarts((rows) => [
-        ...rows.filter((row) => row.startDate !== periodStart.startDate),
-        periodStart,
-      ]);
+    restorePeriodStart(periodStart, overdueConfirmedDate) {
+      return database.writeTables(({ periodStarts, profile }) => ({
+        periodStarts: [
+          ...periodStarts.filter((row) => row.startDate !== periodStart.startDate),
+          periodStart,
+        ],
+        profile: profile.map((row) => ({ ...row, overdueConfirmedDate })),
+      }));
     },
   };
 }

@@ -3,8 +3,10 @@ import uuid from 'react-native-uuid';
 import type { CalendarDate } from '@domain/calendarDate';
 import type { CycleLengths } from '@domain/cycleLengths';
 import { mergeStart } from '@domain/periodStart';
-import { getPartnerNames, type Profile, profileSchema, toPartnerName } from '@domain/profile';
+import { type Profile, profileSchema, toPartnerName } from '@domain/profile';
 
+import type { Tables } from '../persistence/tables';
+import { getPartnerNames } from '../selectors';
 import type { StoreContext } from '../StoreContext';
 import { createRowMetadata } from './createRowMetadata';
 
@@ -38,11 +40,19 @@ export interface ProfileActions {
   undoOverdueConfirmation(): Promise<void>;
 }
 
+/** Returns the tables with `newProfile`, and with both its name and the previous one recorded. */
+function replaceProfile(tables: Tables, newProfile: Profile): Partial<Tables> {
+  const profile = profileSchema.parse(newProfile);
+  const names = getPartnerNames({ ...tables, profile: [...tables.profile, profile] });
+  return { profile: [profile], partnerNames: names.map((name) => ({ name })) };
+}
+
 export function createProfileActions({ services, store, database }: StoreContext): ProfileActions {
   function writeProfile(getChanges: (profile: Profile) => Partial<Profile>): Promise<void> {
-    return database.writeTables(({ profile: [profile] }) =>
-      profile ? { profile: [profileSchema.parse({ ...profile, ...getChanges(profile) })] } : {},
-    );
+    return database.writeTables((tables) => {
+      const [profile] = tables.profile;
+      return profile ? replaceProfile(tables, { ...profile, ...getChanges(profile) }) : {};
+    });
   }
 
   return {
@@ -55,7 +65,6 @@ export function createProfileActions({ services, store, database }: StoreContext
           ...createRowMetadata(services.clock),
           ...settings,
           partnerName: toPartnerName(typedName),
-          formerPartnerNames: [],
           overdueConfirmedDate: null,
           previousOverdueConfirmedDate: null,
           suggestionAnchorDate: null,
@@ -67,7 +76,7 @@ export function createProfileActions({ services, store, database }: StoreContext
         };
         const anchor = { ...createRowMetadata(services.clock), startDate: anchorDate };
         return {
-          profile: [profileSchema.parse(profile)],
+          ...replaceProfile(tables, profile),
           periodStarts: mergeStart(tables.periodStarts, anchor),
         };
       });
@@ -81,11 +90,7 @@ export function createProfileActions({ services, store, database }: StoreContext
     },
 
     renamePartner(typedName) {
-      const partnerName = toPartnerName(typedName);
-      return writeProfile((profile) => ({
-        partnerName,
-        formerPartnerNames: getPartnerNames(profile).filter((name) => name !== partnerName),
-      }));
+      return writeProfile(() => ({ partnerName: toPartnerName(typedName) }));
     },
 
     confirmOverdue() {

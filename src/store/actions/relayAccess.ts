@@ -2,11 +2,10 @@ import { createRelayClient, type RelayClient, type RelayResult } from '@api/rela
 import { MAX_REDACTED_LABEL_LENGTH, type TipRequest } from '@api/relayContract';
 import { getCycleStatus } from '@domain/cycle';
 import { getFavouriteLabel } from '@domain/favourite';
-import { getPartnerNames, type Profile } from '@domain/profile';
 import { createRedactor } from '@domain/redaction';
 import type { Language } from '@i18n/languages';
 
-import { getPartnerData, selectHasAiConsent } from '../selectors';
+import { getPartnerData, getPartnerNames, selectHasAiConsent } from '../selectors';
 import type { StoreContext } from '../StoreContext';
 
 interface RelayAccess {
@@ -18,11 +17,13 @@ interface RelayAccess {
   redactText(text: string, typedLanguage?: Language): string;
 }
 
-function createProfileRedactor(profile: Profile): RelayAccess['redactText'] {
-  const partnerNames = getPartnerNames(profile);
-  const redactText = createRedactor({ partnerNames, language: profile.language });
-  return (text, typedLanguage = profile.language) => {
-    if (typedLanguage === profile.language) {
+function createRequestRedactor(
+  partnerNames: string[],
+  language: Language,
+): RelayAccess['redactText'] {
+  const redactText = createRedactor({ partnerNames, language });
+  return (text, typedLanguage = language) => {
+    if (typedLanguage === language) {
       return redactText(text);
     }
     const redactTypedText = createRedactor({ partnerNames, language: typedLanguage });
@@ -48,7 +49,7 @@ export async function callRelay<Data>(
   }
   const { profile, cycle, favourites, language } = partnerData;
   const { zone, cycleDay } = getCycleStatus(cycle, state.today);
-  const redactText = createProfileRedactor(profile);
+  const redactText = createRequestRedactor(getPartnerNames(state.tables), language);
   const labels = favourites.map((favourite) =>
     redactText(getFavouriteLabel(favourite, language)).slice(0, MAX_REDACTED_LABEL_LENGTH),
   );

@@ -6,7 +6,7 @@ import { getTranslator } from '@i18n/i18n';
 import type { Services } from '@services/Dependencies';
 import type { NotificationPermission } from '@services/Notifier';
 
-import { getPartnerData } from '../selectors';
+import { getPartnerData, getPartnerNames } from '../selectors';
 import type { Output } from './Output';
 
 interface NotificationPlan {
@@ -43,6 +43,7 @@ export function createNotificationOutput({
       const t = getTranslator(partnerData.language);
       const notifications = buildNotificationSchedule({
         reminder: partnerData.profile,
+        partnerNames: getPartnerNames(tables),
         tipContext: partnerData,
         dailyTips: tables.dailyTips,
         now: clock.getNow(),

@@ -6,11 +6,12 @@ import { dailyTipSchema } from '@domain/dailyTip';
 import { entitlementSchema } from '@domain/entitlement';
 import { favouriteSchema } from '@domain/favourite';
 import { periodStartSchema } from '@domain/periodStart';
-import { profileSchema } from '@domain/profile';
+import { partnerNameSchema, profileSchema } from '@domain/profile';
 
 /** A table's name is also its storage key. `profile` and `entitlement` have at most one row. */
 export const ROW_SCHEMAS = {
   profile: profileSchema,
+  partnerNames: partnerNameSchema,
   periodStarts: periodStartSchema,
   favourites: favouriteSchema,
   dailyTips: dailyTipSchema,
@@ -28,6 +29,7 @@ export type TableGroup = 'core' | 'chat';
 
 export const TABLE_GROUPS: Record<TableName, TableGroup> = {
   profile: 'core',
+  partnerNames: 'core',
   periodStarts: 'core',
   favourites: 'core',
   dailyTips: 'core',
@@ -41,6 +43,7 @@ export const TABLE_NAMES = Object.keys(ROW_SCHEMAS) as TableName[];
 
 export const EMPTY_TABLES: Tables = {
   profile: [],
+  partnerNames: [],
   periodStarts: [],
   favourites: [],
   dailyTips: [],

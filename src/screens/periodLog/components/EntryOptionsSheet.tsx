@@ -10,6 +10,7 @@ import { useTheme } from '@context/ThemeContext';
 import type { PeriodStart } from '@domain/periodStart';
 import { useDateFormatter } from '@hooks/useDateFormatter';
 import { useTask } from '@hooks/useTask';
+import { selectProfile } from '@store/selectors';
 
 interface EntryOptionsSheetProps {
   periodStart: PeriodStart;
@@ -26,9 +27,14 @@ export function EntryOptionsSheet({
   const { closeSheet } = useSheet();
   const showSnackbar = useSnackbar();
   const { formatDate, formatShortDate } = useDateFormatter();
+  const overdueConfirmedDate = useAppState(
+    (state) => selectProfile(state)?.overdueConfirmedDate ?? null,
+  );
   const isOnlyEntry = useAppState((state) => state.tables.periodStarts.length === 1);
 
-  const [restoreEntry] = useTask(() => actions.restorePeriodStart(periodStart));
+  const [restoreEntry] = useTask(() =>
+    actions.restorePeriodStart(periodStart, overdueConfirmedDate),
+  );
   const [deleteEntry] = useTask(async () => {
     await actions.deletePeriodStart(periodStart.id);
     closeSheet();
