@@ -88,8 +88,11 @@ export class FakeRelayServer {
     this.replyOverride = { status: 200, body: '{"approach":' };
   }
 
-  refuseWithStatus(status: number): void {
-    this.replyOverride = { status, body: JSON.stringify({ message: `Refused with ${status}` }) };
+  refuseWithStatus(status: number, code?: string): void {
+    this.replyOverride = {
+      status,
+      body: JSON.stringify({ code, message: `Refused with ${status}` }),
+    };
   }
 
   /** Answers later requests with the fixed JSON of their path. */

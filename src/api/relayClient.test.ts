@@ -76,6 +76,12 @@ describe('the failure cause', () => {
     expect(await requestReply()).toEqual({ ok: false, cause });
   });
 
+  it('of status 502 with code invalid_model_reply is invalidReply', async () => {
+    relay.refuseWithStatus(502, 'invalid_model_reply');
+
+    expect(await requestReply()).toEqual({ ok: false, cause: 'invalidReply' });
+  });
+
   it.each([
     ['a missing field', { approach: 'Listen.' }],
     ['a blank field', { ...CHAT_RESPONSE, sayLine: ' ' }],

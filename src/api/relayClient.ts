@@ -44,8 +44,8 @@ function classifyError(error: unknown): FailureCause {
   if (error.response === undefined) {
     return error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable';
   }
-  const { status } = error.response;
-  const isBusy = status === 429 || status >= 500;
+  const { status, data } = error.response;
+  const isBusy = status === 429 || (status >= 500 && data?.code !== 'invalid_model_reply');
   return FAILURE_CAUSE_BY_STATUS[status] ?? (isBusy ? 'busy' : 'invalidReply');
 }
 
