@@ -7,7 +7,8 @@ export interface SnackbarMessage {
   action?: { label: string; onPress(): void };
 }
 
-type ShowSnackbar = (message: SnackbarMessage) => void;
+/** Replaces the current message. Null dismisses it. */
+type ShowSnackbar = (message: SnackbarMessage | null) => void;
 
 export const SnackbarContext = createContext<ShowSnackbar | null>(null);
 

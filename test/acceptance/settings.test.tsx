@@ -151,6 +151,20 @@ describe('the language setting', () => {
   });
 });
 
+describe('a snackbar', () => {
+  it('is dismissed by "Delete all data"', async () => {
+    await renderApp({ tables: { favourites: [createFavourite('ramen', 'food')] } });
+    await openSetting('Favourites');
+    await pressButton('ramen');
+    await pressButton('Delete');
+    await pressButton('Back');
+
+    await deleteAllData();
+
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+});
+
 describe('"Delete all data"', () => {
   it('returns to Welcome with no stored key, no notification and the widget setup prompt', async () => {
     const tables = { favourites: [createFavourite('ramen', 'food')], ...createChats([['Hello']]) };

@@ -98,7 +98,7 @@ describe('Setup step 2', () => {
     await pressButton('Decrease: Cycle length', 7);
     await pressButton('Increase: Period length', 5);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/the period can be at most 9 days/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/a period length of at most 9 days/);
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 

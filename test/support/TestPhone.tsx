@@ -20,7 +20,7 @@ interface PhoneServices extends FakeServices {
 const DEFERRED_FRAME_COUNT = 3;
 
 /** Lets the work that the app has queued run, so that a test can assert that nothing happened. */
-export async function flushDeferredTasks() {
+async function flushDeferredTasks() {
   await act(async () => {
     for (let index = 0; index < DEFERRED_FRAME_COUNT; index += 1) {
       await new Promise(requestAnimationFrame);

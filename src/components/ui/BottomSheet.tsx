@@ -1,10 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -23,11 +21,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTheme } from '@context/ThemeContext';
+import { useAndroidBack } from '@hooks/useAndroidBack';
 import { RADIUS, SPACING } from '@theme/layout';
 
 interface BottomSheetProps {
   children: ReactNode;
-  onClose(): void;
+  onDismiss(): void;
 }
 
 const DISMISS_DISTANCE = 80;
@@ -35,7 +34,7 @@ const SLIDE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 const EXIT_ANIMATION = FadeOut.duration(150);
 
 /** Slides up over the app. A drag, a tap on the scrim or Android's back dismisses it. */
-export function BottomSheet({ children, onClose }: BottomSheetProps): ReactElement {
+export function BottomSheet({ children, onDismiss }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
@@ -45,17 +44,7 @@ export function BottomSheet({ children, onClose }: BottomSheetProps): ReactEleme
   const scrimOpacity = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / windowHeight }));
 
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onDismiss);
 
   const dragGesture = usePanGesture({
     onUpdate: ({ translationY }) => {
@@ -65,19 +54,17 @@ export function BottomSheet({ children, onClose }: BottomSheetProps): ReactEleme
     onDeactivate: ({ translationY }) => {
       'worklet';
       if (translationY > DISMISS_DISTANCE) {
-        scheduleOnRN(onClose);
-      } else {
-        offset.set(withTiming(0));
+        scheduleOnRN(onDismiss);
       }
+      offset.set(withTiming(0));
     },
   });
 
   function handleScrimPress(): void {
-    // A tap that is meant to hide the keyboard must not discard the typed text.
     if (Keyboard.isVisible()) {
       Keyboard.dismiss();
     } else {
-      onClose();
+      onDismiss();
     }
   }
 
@@ -85,7 +72,7 @@ export function BottomSheet({ children, onClose }: BottomSheetProps): ReactEleme
     <Animated.View
       exiting={EXIT_ANIMATION}
       style={StyleSheet.absoluteFill}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={onDismiss}
     >
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: theme.scrim }, scrimOpacity]}

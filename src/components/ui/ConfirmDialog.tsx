@@ -9,7 +9,7 @@ import { Button } from './Button';
 import type { Icon } from './icons';
 import { SheetContent } from './SheetContent';
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   icon: Icon;
   title: string;
   body: string;
@@ -18,6 +18,8 @@ interface ConfirmDialogProps {
   /** Shown if `onConfirm` rejects. The dialog then stays open. */
   failureText?: string;
   onConfirm(): Promise<void> | void;
+  /** Defaults to closing the sheet. */
+  onCancel?(): void;
 }
 
 export function ConfirmDialog({
@@ -25,6 +27,7 @@ export function ConfirmDialog({
   isDestructive = false,
   failureText,
   onConfirm,
+  onCancel,
   ...contentProps
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +43,7 @@ export function ConfirmDialog({
         isBusy={isConfirming}
         onPress={confirmAction}
       />
-      <Button label={t('common.cancel')} variant="outlined" onPress={closeSheet} />
+      <Button label={t('common.cancel')} variant="outlined" onPress={onCancel ?? closeSheet} />
     </SheetContent>
   );
 }

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SheetContext, type SheetControls } from '@context/SheetContext';
 
-import { BottomSheet } from './BottomSheet';
+import { OpenSheet } from './OpenSheet';
 
 /** Draws the sheet inside the app's view tree. A native modal would appear above the app lock. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
@@ -18,14 +18,23 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
     }),
     [],
   );
+  // Content closes only itself: its task can finish after other content has replaced it.
+  const contentControls: SheetControls = {
+    ...controls,
+    closeSheet: () => setContent((current) => (current === content ? null : current)),
+  };
 
   return (
-    <SheetContext value={controls}>
+    <>
       <View aria-hidden={content !== null} collapsable={false} style={styles.fill}>
-        {children}
+        <SheetContext value={controls}>{children}</SheetContext>
       </View>
-      {content && <BottomSheet onClose={controls.closeSheet}>{content}</BottomSheet>}
-    </SheetContext>
+      {content && (
+        <SheetContext value={contentControls}>
+          <OpenSheet>{content}</OpenSheet>
+        </SheetContext>
+      )}
+    </>
   );
 }
 

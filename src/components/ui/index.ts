@@ -8,6 +8,7 @@ export { CardList } from './CardList';
 export { Chip } from './Chip';
 export { ChipGroup } from './ChipGroup';
 export { ConfirmDialog } from './ConfirmDialog';
+export { DiscardDialog } from './DiscardDialog';
 export { Divider } from './Divider';
 export { FadeInView } from './FadeInView';
 export { IconButton } from './IconButton';

@@ -1,9 +1,11 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 
 import { Button, Text } from '@components/ui';
 import { LockIcon } from '@components/ui/icons';
 import { useActions } from '@context/AppStoreContext';
+import { useAndroidBack } from '@hooks/useAndroidBack';
 
 import { SplashScreen } from './SplashScreen';
 
@@ -16,6 +18,7 @@ export function LockScreen(): ReactElement {
   }
   const showFirstPrompt = useEffectEvent(showPrompt);
   useEffect(() => showFirstPrompt(), []);
+  useAndroidBack(() => BackHandler.exitApp());
 
   return (
     <SplashScreen footer={<Button label={t('lock.unlock')} icon={LockIcon} onPress={showPrompt} />}>

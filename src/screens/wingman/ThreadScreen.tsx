@@ -2,8 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton, NavigationBar, Screen, StateMessage } from '@components/ui';
-import { CrownIcon, EllipsisIcon, MessageCircleHeartIcon } from '@components/ui/icons';
+import { IconButton, NavigationBar, Screen, StateMessage } from '@components/ui';
+import { EllipsisIcon, MessageCircleHeartIcon } from '@components/ui/icons';
 import { ZoneBadge } from '@components/ZoneBadge';
 import { useAppState } from '@context/AppStoreContext';
 import { usePartnerData } from '@context/PartnerDataContext';
@@ -11,7 +11,6 @@ import { useSheet } from '@context/SheetContext';
 import { getCycleStatus } from '@domain/cycle';
 import { useToday } from '@hooks/useToday';
 import type { MainScreenProps } from '@navigation/routes';
-import { selectIsPremium } from '@store/selectors';
 import { SPACING } from '@theme/layout';
 
 import { Composer } from './components/Composer';
@@ -23,7 +22,6 @@ export function ThreadScreen({ navigation, route }: MainScreenProps<'Thread'>): 
   const { t } = useTranslation();
   const { openSheet } = useSheet();
   const { zone } = getCycleStatus(usePartnerData().cycle, useToday());
-  const isPremium = useAppState(selectIsPremium);
   const thread = useAppState((state) =>
     state.tables.chatThreads.findLast(({ id }) => id === threadId),
   );
@@ -60,19 +58,11 @@ export function ThreadScreen({ navigation, route }: MainScreenProps<'Thread'>): 
         </>
       }
       footer={
-        isPremium ? (
-          <Composer
-            threadId={threadId}
-            initialDraft={initialDraft}
-            isFirstMessage={messages.length === 0}
-          />
-        ) : (
-          <Button
-            label={t('wingman.subscribeToContinue')}
-            icon={CrownIcon}
-            onPress={() => navigation.navigate('Paywall')}
-          />
-        )
+        <Composer
+          threadId={threadId}
+          initialDraft={initialDraft}
+          isFirstMessage={messages.length === 0}
+        />
       }
     >
       {messages.length > 0 ? (

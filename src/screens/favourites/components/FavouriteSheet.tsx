@@ -6,6 +6,7 @@ import { useActions } from '@context/AppStoreContext';
 import { useSheet } from '@context/SheetContext';
 import { useSnackbar } from '@context/SnackbarContext';
 import { useTheme } from '@context/ThemeContext';
+import { useDiscardConfirmation } from '@context/UnsavedTextContext';
 import { type Favourite, FAVOURITE_CATEGORIES, type FavouriteError } from '@domain/favourite';
 import { normalizeLine } from '@domain/text';
 import { useTask } from '@hooks/useTask';
@@ -20,10 +21,12 @@ export function FavouriteSheet({ favourite }: { favourite?: Favourite }): ReactE
   const { addFavourite, deleteFavourite, saveFavourite } = useActions();
   const { closeSheet } = useSheet();
   const showSnackbar = useSnackbar();
-  const [label, setLabel] = useState(favourite?.label ?? '');
+  const initialLabel = favourite?.label ?? '';
+  const [label, setLabel] = useState(initialLabel);
   // The templates of `other` suit any label, so it is the safe default.
   const [category, setCategory] = useState(favourite?.category ?? 'other');
   const [error, setError] = useState<FavouriteError | null>(null);
+  useDiscardConfirmation(label !== initialLabel);
 
   const [submitForm, isSaving] = useTask(async () => {
     const saveError = await (favourite

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PartnerNameField } from '@components/PartnerNameField';
 import { Button, SheetContent } from '@components/ui';
 import { useActions } from '@context/AppStoreContext';
+import { useDiscardConfirmation } from '@context/UnsavedTextContext';
 import { isPartnerNameTooLong } from '@domain/profile';
 import { useSheetTask } from '@hooks/useSheetTask';
 
@@ -11,6 +12,7 @@ export function NameSheet({ initialName }: { initialName: string }): ReactElemen
   const { t } = useTranslation();
   const { renamePartner } = useActions();
   const [typedName, setTypedName] = useState(initialName);
+  useDiscardConfirmation(typedName !== initialName);
   const [saveName, isSaving] = useSheetTask(() => renamePartner(typedName));
 
   return (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Divider, Text, TextButton } from '@components/ui';
 import { ZoneBadge } from '@components/ZoneBadge';
@@ -37,6 +37,7 @@ export function CycleCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const windowWidth = useWindowDimensions().width;
   const { formatDateRange } = useDateFormatter();
   const { cycle, startDates } = usePartnerData();
 
@@ -51,7 +52,7 @@ export function CycleCard(): ReactElement {
     return (
       <Card isHero>
         <View style={styles.compactSummary}>
-          <DayDial lengths={cycle} status={status} size={148} />
+          <DayDial lengths={cycle} status={status} size={Math.min(152, windowWidth * 0.4)} />
           <View style={styles.compactTexts}>
             <ZoneBadge zone={status.zone} />
             <Text variant="bodyStrong" style={styles.countdown}>
@@ -101,12 +102,6 @@ const styles = StyleSheet.create({
     // The link's touch target is taller than its text, and can overlap the countdown.
     marginTop: -10,
   },
-  compactSummary: {
-    alignItems: 'center',
-    columnGap: SPACING.md,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-  },
-  compactTexts: { alignItems: 'flex-start', flexBasis: 130, flexGrow: 1 },
+  compactSummary: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  compactTexts: { alignItems: 'flex-start', flex: 1 },
 });

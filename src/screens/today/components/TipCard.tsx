@@ -92,7 +92,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     columnGap: SPACING.sm,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     paddingHorizontal: SPACING.md,
   },
   doneText: { flexGrow: 1 },

@@ -36,33 +36,37 @@ export function WeekForecast(): ReactElement {
   return (
     <View style={styles.container}>
       <Touchable
-        aria-label={[t('today.weekAhead'), ...zoneChangeLabels].join('. ')}
         accessibilityHint={t('today.weekAheadHint')}
-        style={styles.week}
         onPress={() =>
           navigation.navigate('Tabs', { screen: 'Zones', params: { shouldScrollToCalendar: true } })
         }
       >
-        {days.map(({ date, zone }) => {
-          const ZoneIcon = ZONE_ICONS[zone];
-          const { fill, tint, text } = theme.zone[zone];
-          const isToday = date === today;
-          return (
-            <View key={date} style={styles.day}>
-              <Text variant={isToday ? 'captionStrong' : 'caption'} allowFontScaling={false}>
-                {isToday ? t('today.weekToday') : formatDate(date, 'weekday')}
-              </Text>
-              <View
-                style={[
-                  styles.circle,
-                  { backgroundColor: tint, borderColor: isToday ? fill : tint },
-                ]}
-              >
-                <ZoneIcon color={text} size={16} />
+        <View
+          role="img"
+          aria-label={[t('today.weekAhead'), ...zoneChangeLabels].join('. ')}
+          style={styles.week}
+        >
+          {days.map(({ date, zone }) => {
+            const ZoneIcon = ZONE_ICONS[zone];
+            const { fill, tint, text } = theme.zone[zone];
+            const isToday = date === today;
+            return (
+              <View key={date} style={styles.day}>
+                <Text variant={isToday ? 'captionStrong' : 'caption'} allowFontScaling={false}>
+                  {isToday ? t('today.weekToday') : formatDate(date, 'weekday')}
+                </Text>
+                <View
+                  style={[
+                    styles.circle,
+                    { backgroundColor: tint, borderColor: isToday ? fill : tint },
+                  ]}
+                >
+                  <ZoneIcon color={text} size={16} />
+                </View>
               </View>
-            </View>
-          );
-        })}
+            );
+          })}
+        </View>
       </Touchable>
       {getCycleStatus(cycle, today).daysToNext <= PREPARATION_DAY_COUNT && (
         <Text variant="caption" isCentered>

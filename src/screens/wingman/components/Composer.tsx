@@ -3,13 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ConfirmDialog, IconButton, InlineError, Text, TextInput } from '@components/ui';
-import { ArrowUpIcon, PencilIcon } from '@components/ui/icons';
+import { Button, DiscardDialog, IconButton, InlineError, Text, TextInput } from '@components/ui';
+import { ArrowUpIcon, CrownIcon } from '@components/ui/icons';
 import { useActions, useAppState } from '@context/AppStoreContext';
 import { useSheet } from '@context/SheetContext';
 import { MAX_MESSAGE_LENGTH } from '@domain/limits';
 import { normalizeText } from '@domain/text';
 import { useTask } from '@hooks/useTask';
+import { selectIsPremium } from '@store/selectors';
 import { MIN_TOUCH_SIZE, SPACING } from '@theme/layout';
 
 import { StorageFullDialog } from './StorageFullDialog';
@@ -27,6 +28,7 @@ export function Composer({ threadId, initialDraft, isFirstMessage }: ComposerPro
   const navigation = useNavigation();
   const { sendMessage } = useActions();
   const { openSheet } = useSheet();
+  const isPremium = useAppState(selectIsPremium);
   const isAwaitingReply = useAppState((state) => state.inFlightMessageIds[threadId] !== undefined);
   const [draft, setDraft] = useState(initialDraft);
   const { length } = normalizeText(draft);
@@ -35,25 +37,27 @@ export function Composer({ threadId, initialDraft, isFirstMessage }: ComposerPro
   const [sendDraft] = useTask(async () => {
     const outcome = await sendMessage(threadId, draft);
     if (outcome === 'saved') {
-      setDraft('');
+      // The user can type on while the message is being stored.
+      setDraft((text) => (text.startsWith(draft) ? text.slice(draft.length) : text));
     } else if (outcome === 'storageFull') {
       openSheet(<StorageFullDialog openThreadId={threadId} />);
     }
   });
 
   usePreventRemove(length > 0 && draft !== initialDraft, ({ data }) =>
-    openSheet(
-      <ConfirmDialog
-        icon={PencilIcon}
-        title={t('wingman.discardTitle')}
-        body={t('wingman.discardBody')}
-        confirmLabel={t('wingman.discard')}
-        isDestructive
-        onConfirm={() => navigation.dispatch(data.action)}
-      />,
-    ),
+    openSheet(<DiscardDialog onConfirm={() => navigation.dispatch(data.action)} />),
   );
 
+  // The component stays mounted without Premium, so the draft is still there after a renewal.
+  if (!isPremium) {
+    return (
+      <Button
+        label={t('wingman.subscribeToContinue')}
+        icon={CrownIcon}
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    );
+  }
   return (
     <View style={styles.composer}>
       {length >= COUNTER_MIN_LENGTH && (
