@@ -164,7 +164,14 @@ describe.each([
   it('each notification names the reference day and zone, and the tip of Today', () => {
     for (const { partnerData, now, daysFromToday } of scenarios) {
       const dailyTips = [resolveDailyTip(partnerData, [], toCalendarDate(now))];
-      const input = { reminder: partnerData.profile, tipContext: partnerData, dailyTips, now, t };
+      const input = {
+        partnerNames: [],
+        reminder: partnerData.profile,
+        tipContext: partnerData,
+        dailyTips,
+        now,
+        t,
+      };
 
       expect(buildNotificationSchedule(input).map(({ body }) => body)).toEqual(
         daysFromToday.slice(0, 7).map(({ date, zone, cycleDay }) => {
