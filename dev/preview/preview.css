@@ -50,8 +50,9 @@ body,
 
 /* An inactive screen keeps its size. Without one, FlashList would render every row. */
 .phone [aria-hidden='true'][style*='display: none'] {
+  content-visibility: hidden;
   display: flex !important;
-  visibility: hidden;
+  opacity: 0;
 }
 
 .phone :is(input, textarea) {

@@ -35,24 +35,25 @@ export function MainNavigator(): ReactElement {
     return combineSubscriptions([notifier.onPress(openToday), links.onOpenUrl(openToday)]);
   }, [closeSheet, links, navigationRef, notifier]);
 
+  // Metro inlines imports, so getComponent defers a screen's modules until it is opened.
   // No screen is presented as a native modal, which would appear above the app lock.
   return (
     <ThemedNavigationContainer ref={navigationRef}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Favourites" component={FavouritesScreen} />
-        <Stack.Screen name="Help" component={HelpScreen} />
-        <Stack.Screen name="LogPeriod" component={LogPeriodScreen} />
+        <Stack.Screen name="Favourites" getComponent={() => FavouritesScreen} />
+        <Stack.Screen name="Help" getComponent={() => HelpScreen} />
+        <Stack.Screen name="LogPeriod" getComponent={() => LogPeriodScreen} />
         <Stack.Screen
           name="Paywall"
-          component={PaywallScreen}
+          getComponent={() => PaywallScreen}
           options={{ animation: 'slide_from_bottom' }}
         />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="RecentActions" component={RecentActionsScreen} />
-        <Stack.Screen name="Thread" component={ThreadScreen} />
-        <Stack.Screen name="Widgets" component={WidgetsScreen} />
-        <Stack.Screen name="ZoneDetail" component={ZoneDetailScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="RecentActions" getComponent={() => RecentActionsScreen} />
+        <Stack.Screen name="Thread" getComponent={() => ThreadScreen} />
+        <Stack.Screen name="Widgets" getComponent={() => WidgetsScreen} />
+        <Stack.Screen name="ZoneDetail" getComponent={() => ZoneDetailScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

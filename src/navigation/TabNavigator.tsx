@@ -59,17 +59,17 @@ export function TabNavigator(): ReactElement {
       />
       <Tab.Screen
         name="Zones"
-        component={ZonesScreen}
+        getComponent={() => ZonesScreen}
         options={getTabOptions(t('tab.zones'), ChartPieIcon)}
       />
       <Tab.Screen
         name="Wingman"
-        component={WingmanScreen}
+        getComponent={() => WingmanScreen}
         options={getTabOptions(t('tab.wingman'), MessageCircleHeartIcon)}
       />
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() => SettingsScreen}
         options={getTabOptions(t('tab.settings'), SettingsIcon)}
       />
     </Tab.Navigator>

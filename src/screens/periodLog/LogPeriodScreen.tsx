@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CycleLengthSuggestion } from '@components/CycleLengthSuggestion';
@@ -13,18 +13,15 @@ import {
   TextButton,
 } from '@components/ui';
 import { useActions, useAppState } from '@context/AppStoreContext';
-import { useSheet } from '@context/SheetContext';
 import { useSnackbar } from '@context/SnackbarContext';
 import type { CalendarDate } from '@domain/calendarDate';
 import { getStartDates, type PeriodStart } from '@domain/periodStart';
 import { useDateFormatter } from '@hooks/useDateFormatter';
-import { usePickers } from '@hooks/usePickers';
 import { useTask } from '@hooks/useTask';
 import { useToday } from '@hooks/useToday';
 import type { MainScreenProps } from '@navigation/routes';
 
 import { DraftSummary } from './components/DraftSummary';
-import { EntryOptionsSheet } from './components/EntryOptionsSheet';
 import { HistoryRow } from './components/HistoryRow';
 import { StartDateChips } from './components/StartDateChips';
 import { applyDraft, getDraftNotice, isErrorNotice, type PeriodDraft } from './periodDraft';
@@ -34,8 +31,6 @@ export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPerio
   const today = useToday();
   const { logPeriodStart, movePeriodStart } = useActions();
   const { formatShortDate } = useDateFormatter();
-  const { pickDate } = usePickers();
-  const { openSheet } = useSheet();
   const showSnackbar = useSnackbar();
   const periodStarts = useAppState((state) => state.tables.periodStarts);
   const listRef = useRef<FlashListRef<PeriodStart>>(null);
@@ -57,17 +52,11 @@ export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPerio
     setEditedId(null);
   }
 
-  function pickDraftDate(initialDate: CalendarDate, entryId: string | null): void {
-    pickDate({
-      title: t('periodLog.question'),
-      date: initialDate,
-      onPick: (pickedDate) => {
-        setDate(pickedDate);
-        setEditedId(entryId);
-        listRef.current?.scrollToTop({ animated: true });
-      },
-    });
-  }
+  const startDraft = useCallback((newDraft: PeriodDraft) => {
+    setDate(newDraft.date);
+    setEditedId(newDraft.editedStart?.id ?? null);
+    listRef.current?.scrollToTop({ animated: true });
+  }, []);
 
   const [saveDraft, isSaving] = useTask(async (savedDraft: PeriodDraft) => {
     const anchorDate = getStartDates(applyDraft(savedDraft, periodStarts)).at(-1);
@@ -117,17 +106,9 @@ export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPerio
         getKey={({ id }) => id}
         renderRow={(entry, index) => (
           <HistoryRow
-            startDate={entry.startDate}
+            periodStart={entry}
             nextStartDate={history[index - 1]?.startDate}
-            onAddMissedStart={(likelyDate) => pickDraftDate(likelyDate, null)}
-            onOpenOptions={() =>
-              openSheet(
-                <EntryOptionsSheet
-                  periodStart={entry}
-                  onChangeDate={() => pickDraftDate(entry.startDate, entry.id)}
-                />,
-              )
-            }
+            onStartDraft={startDraft}
           />
         )}
       />

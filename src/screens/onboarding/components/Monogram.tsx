@@ -8,7 +8,7 @@ import { useTheme } from '@context/ThemeContext';
 /** The brand ring around the first letter of `name`. It is decoration only. */
 export function Monogram({ name }: { name: string | null }): ReactElement {
   const theme = useTheme();
-  const initial = name?.match(/\p{L}/u)?.[0].toUpperCase();
+  const initial = Array.from(name ?? '')[0]?.toUpperCase();
   return (
     <View aria-hidden style={styles.container}>
       <BrandMark size={164}>

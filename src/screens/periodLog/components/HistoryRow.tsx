@@ -1,36 +1,44 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text, TextButton } from '@components/ui';
 import { EllipsisIcon } from '@components/ui/icons';
 import { usePartnerData } from '@context/PartnerDataContext';
+import { useSheet } from '@context/SheetContext';
 import { useTheme } from '@context/ThemeContext';
 import { type CalendarDate, getDaysBetween } from '@domain/calendarDate';
 import { CYCLE_LENGTH_RANGE } from '@domain/cycleLengths';
-import { getMissedStartDate } from '@domain/periodStart';
+import { getMissedStartDate, type PeriodStart } from '@domain/periodStart';
 import { useDateFormatter } from '@hooks/useDateFormatter';
+import { usePickers } from '@hooks/usePickers';
 import { useToday } from '@hooks/useToday';
 import { RADIUS, SPACING } from '@theme/layout';
 
+import type { PeriodDraft } from '../periodDraft';
+import { EntryOptionsSheet } from './EntryOptionsSheet';
+
 interface HistoryRowProps {
-  startDate: CalendarDate;
+  periodStart: PeriodStart;
   /** Undefined for the current cycle. */
   nextStartDate: CalendarDate | undefined;
-  onOpenOptions(): void;
-  onAddMissedStart(likelyDate: CalendarDate): void;
+  /** Called when the user has picked a new date for this entry, or the date of a missed start. */
+  onStartDraft(draft: PeriodDraft): void;
 }
 
-export function HistoryRow({
-  startDate,
+/** Memoized, because the form above the history renders again with each change of its draft. */
+export const HistoryRow = memo(function HistoryRow({
+  periodStart,
   nextStartDate,
-  onOpenOptions,
-  onAddMissedStart,
+  onStartDraft,
 }: HistoryRowProps): ReactElement {
+  const { startDate } = periodStart;
   const { t } = useTranslation();
   const theme = useTheme();
   const today = useToday();
   const { formatShortDate } = useDateFormatter();
+  const { pickDate } = usePickers();
+  const { openSheet } = useSheet();
   const { cycleLength, periodLength } = usePartnerData().cycle;
 
   const isCurrent = nextStartDate === undefined;
@@ -40,6 +48,23 @@ export function HistoryRow({
   const barDayCount = Math.min(Math.max(dayCount, periodLength), CYCLE_LENGTH_RANGE.max);
   const missedDate = isCurrent ? null : getMissedStartDate(startDate, nextStartDate, cycleLength);
   const date = formatShortDate(startDate);
+
+  function pickDraftDate(initialDate: CalendarDate, editedStart: PeriodStart | null): void {
+    pickDate({
+      title: t('periodLog.question'),
+      date: initialDate,
+      onPick: (pickedDate) => onStartDraft({ date: pickedDate, editedStart }),
+    });
+  }
+
+  function openOptions(): void {
+    openSheet(
+      <EntryOptionsSheet
+        periodStart={periodStart}
+        onChangeDate={() => pickDraftDate(startDate, periodStart)}
+      />,
+    );
+  }
 
   return (
     <View>
@@ -74,7 +99,7 @@ export function HistoryRow({
         <IconButton
           icon={EllipsisIcon}
           label={t('periodLog.options', { date })}
-          onPress={onOpenOptions}
+          onPress={openOptions}
         />
       </View>
       {missedDate !== null && (
@@ -82,13 +107,13 @@ export function HistoryRow({
           <Text variant="secondary">{t('periodLog.missed')}</Text>
           <TextButton
             label={t('periodLog.addMissed')}
-            onPress={() => onAddMissedStart(missedDate)}
+            onPress={() => pickDraftDate(missedDate, null)}
           />
         </View>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -33,7 +33,8 @@ function getCountdownText(
     : t('cycle.periodIn', { count });
 }
 
-export function CycleCard(): ReactElement {
+/** Memoized, because Today renders again whenever its tip changes. */
+export const CycleCard = memo(function CycleCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -87,7 +88,7 @@ export function CycleCard(): ReactElement {
       <WeekForecast />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: SPACING.md, paddingTop: SPACING.sm },
