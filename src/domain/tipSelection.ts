@@ -60,29 +60,29 @@ function selectTemplate(
   return getItemModulo(templates, index);
 }
 
-/** Returns a tip for `zone` with a favourite, or null if there is none. Favourites rotate. */
+/**
+ * Returns the tip for turn `turnIndex` of the favourites' rotation, or null without favourites.
+ * Consecutive turns of one category take consecutive templates.
+ */
 function selectFavouriteTip(
   { favourites, language }: TipContext,
   zone: Zone,
-  favouriteIndex: number,
-  templateIndex: number,
+  turnIndex: number,
 ): LocalTip | null {
   if (favourites.length === 0) {
     return null;
   }
-  const favourite = getItemModulo(favourites, favouriteIndex);
+  const favourite = getItemModulo(favourites, turnIndex);
+  const categoryFavourites = favourites.filter(({ category }) => category === favourite.category);
+  const rotationCount = Math.floor(turnIndex / favourites.length);
+  const templateIndex =
+    rotationCount * categoryFavourites.length + categoryFavourites.indexOf(favourite);
   return { template: selectTemplate(language, zone, favourite.category, templateIndex), favourite };
 }
 
 /** Returns the suggestion in a zone's guide. It differs by zone and changes with each cycle. */
 export function selectZoneSuggestion(context: TipContext, zone: Zone): LocalTip | null {
-  const { anchorCycleIndex } = context;
-  return selectFavouriteTip(
-    context,
-    zone,
-    anchorCycleIndex + ZONES.indexOf(zone),
-    anchorCycleIndex,
-  );
+  return selectFavouriteTip(context, zone, context.anchorCycleIndex + ZONES.indexOf(zone));
 }
 
 /** Returns the automatic tip for `date`. Each zone steps through its templates in file order. */
@@ -93,9 +93,7 @@ export function selectLocalTip(context: TipContext, date: CalendarDate): LocalTi
 
   const dayIndex = cycleIndex * cycle.cycleLength + cycleDay - 1;
   if (dayIndex % FAVOURITE_INTERVAL_DAYS === 0) {
-    const favouriteIndex = dayIndex / FAVOURITE_INTERVAL_DAYS;
-    // Adding cycleIndex pairs a favourite with a different template in the next cycle.
-    const tip = selectFavouriteTip(context, zone, favouriteIndex, favouriteIndex + cycleIndex);
+    const tip = selectFavouriteTip(context, zone, dayIndex / FAVOURITE_INTERVAL_DAYS);
     if (tip !== null) {
       return tip;
     }

@@ -27,7 +27,7 @@ interface HistoryRowProps {
 }
 
 /** Memoized, because the form above the history renders again with each change of its draft. */
-export const HistoryRow = memo(function HistoryRow({
+export const HistoryRow = memo(function MemoizedHistoryRow({
   periodStart,
   nextStartDate,
   onStartDraft,

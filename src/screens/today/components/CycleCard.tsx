@@ -34,7 +34,7 @@ function getCountdownText(
 }
 
 /** Memoized, because Today renders again whenever its tip changes. */
-export const CycleCard = memo(function CycleCard(): ReactElement {
+export const CycleCard = memo(function MemoizedCycleCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
