@@ -25,6 +25,8 @@ export interface RelayOptions {
   logStream?: LogStream;
   /** Covers the purchase verification and the model call together. */
   timeoutMs?: number;
+  /** Covers receiving a request's headers and body. */
+  uploadTimeoutMs?: number;
 }
 
 export async function createRelay({
@@ -33,10 +35,14 @@ export async function createRelay({
   purchaseVerifier,
   logStream,
   timeoutMs = REPLY_TIMEOUT_MS,
+  uploadTimeoutMs = UPLOAD_TIMEOUT_MS,
 }: RelayOptions): Promise<FastifyInstance> {
   const app = fastify({
     bodyLimit: MAX_BODY_BYTE_COUNT,
-    requestTimeout: UPLOAD_TIMEOUT_MS,
+    requestTimeout: uploadTimeoutMs,
+    // Node limits an upload to the greater of `requestTimeout` and `headersTimeout`. By default the
+    // latter is 60 s, and both are checked only every 30 s.
+    http: { headersTimeout: uploadTimeoutMs, connectionsCheckingInterval: 1000 },
     trustProxy: config.TRUSTED_PROXIES,
     logger: createLoggerOptions(config.LOG_LEVEL, logStream),
     logController: new LogController({ disableRequestLogging: true }),

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { request as createHttpRequest } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
 
 import { ignoreRequest } from '../test/LoopbackServer';
@@ -55,4 +56,29 @@ it('closes the model connection when the client disconnects', async () => {
   await once(modelResponse, 'close');
 
   expect(modelResponse.destroyed).toBe(true);
+});
+
+it('answers 408 when an upload stalls for longer than uploadTimeoutMs', async () => {
+  const relay = await startTestRelay({ uploadTimeoutMs: 100 });
+  const relayUrl = await relay.app.listen({ host: '127.0.0.1', port: 0 });
+  const request = createHttpRequest(`${relayUrl}/v1/chat`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    signal: AbortSignal.timeout(10_000),
+  });
+
+  request.write('{"language":');
+  const [response] = await once(request, 'response');
+
+  expect(response.statusCode).toBe(408);
+});
+
+it('does not apply uploadTimeoutMs to the wait for the model', async () => {
+  const relay = await startTestRelay({ uploadTimeoutMs: 500, timeoutMs: 2500 });
+  relay.modelServer.handler = ignoreRequest;
+  const relayUrl = await relay.app.listen({ host: '127.0.0.1', port: 0 });
+
+  const response = await fetchChat(relayUrl);
+
+  expect(response.status).toBe(504);
 });
