@@ -5,12 +5,18 @@ import { Emitter } from './Emitter';
 
 export class FakeAppLifecycle implements AppLifecycle {
   private readonly changes = new Emitter<LifecycleState>();
+  private state: LifecycleState = 'active';
+
+  getState(): LifecycleState {
+    return this.state;
+  }
 
   onChange(listener: (state: LifecycleState) => void): Unsubscribe {
     return this.changes.addListener(listener);
   }
 
   setState(state: LifecycleState): void {
+    this.state = state;
     this.changes.emit(state);
   }
 

@@ -8,6 +8,7 @@ import { FakeDeviceLock } from './FakeDeviceLock';
 import { FakeLinks } from './FakeLinks';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakeNotifier } from './FakeNotifier';
+import { FakeSystemAppearance } from './FakeSystemAppearance';
 import { FakeWidgetStorage } from './FakeWidgetStorage';
 
 /** The stand-ins that the preview and the tests share. */
@@ -20,6 +21,7 @@ export interface FakeServices extends Omit<Services, 'configuration' | 'deviceLo
   links: FakeLinks;
   networkMonitor: FakeNetworkMonitor;
   notifier: FakeNotifier;
+  systemAppearance: FakeSystemAppearance;
   widgetStorage: FakeWidgetStorage;
 }
 
@@ -34,6 +36,7 @@ export function createFakeServices(now: Date): FakeServices {
     links: new FakeLinks(),
     networkMonitor: new FakeNetworkMonitor(),
     notifier: new FakeNotifier(clock),
+    systemAppearance: new FakeSystemAppearance(),
     widgetStorage: new FakeWidgetStorage(),
   };
 }

@@ -6,7 +6,7 @@ import { ErrorBoundary } from '@components/ErrorBoundary';
 import { LoadStatusMessage } from '@components/LoadStatusMessage';
 import { ThemeProvider } from '@components/ThemeProvider';
 import { Screen, SheetProvider, SnackbarProvider } from '@components/ui';
-import { AppStoreContext, useActions, useAppState } from '@context/AppStoreContext';
+import { AppStoreContext, useActions, useStoreState } from '@context/AppStoreContext';
 import { DependenciesContext } from '@context/DependenciesContext';
 import { useStartup } from '@hooks/useStartup';
 import { RootNavigator } from '@navigation/RootNavigator';
@@ -16,7 +16,7 @@ import type { Dependencies } from '@services/Dependencies';
 import { createAppStore } from '@store/createAppStore';
 
 function AppContent(): ReactElement {
-  const status = useAppState((state) => state.loadStatus.core);
+  const status = useStoreState((state) => state.loadStatus.core);
   const { loadCoreTables } = useActions();
 
   if (status === 'ready') {

@@ -1,4 +1,4 @@
-import type { AppState } from '@store/appState';
+import type { StoreState } from '@store/storeState';
 import { createAppStore } from '@store/createAppStore';
 import type { Tables } from '@store/persistence/tables';
 import { getDailyTip } from '@store/selectors';
@@ -69,8 +69,8 @@ export async function flushTasks() {
 
 /** Launches the store as far as the first frame, so that a test starts each task itself. */
 export async function loadStore(phone: Phone) {
-  const { store, actions, connectDevice, startDeferredTasks } = createAppStore(phone);
-  const subscriptions = [connectDevice()];
+  const { store, actions, subscribeToDevice, startDeferredTasks } = createAppStore(phone);
+  const subscriptions = [subscribeToDevice()];
   const terminate = () => subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
   cleanupTasks.push(terminate);
   await actions.loadCoreTables();
@@ -90,7 +90,7 @@ export async function loadStore(phone: Phone) {
       await flushTasks();
     },
 
-    async waitForState(isExpected: (state: AppState) => boolean) {
+    async waitForState(isExpected: (state: StoreState) => boolean) {
       while (!isExpected(store.getState())) {
         await new Promise((resolve) => subscriptions.push(store.subscribe(resolve)));
       }

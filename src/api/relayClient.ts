@@ -37,12 +37,13 @@ const FAILURE_CAUSE_BY_STATUS: Record<number, FailureCause> = {
   504: 'timeout',
 };
 
-function classifyError(error: unknown): FailureCause {
+function classifyError(error: unknown, hasTimeoutElapsed: boolean): FailureCause {
   if (!axios.isAxiosError(error)) {
     return 'invalidReply';
   }
   if (error.response === undefined) {
-    return error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable';
+    // Android reports its timeout as a general network error.
+    return error.code === AxiosError.ETIMEDOUT || hasTimeoutElapsed ? 'timeout' : 'unreachable';
   }
   const { status, data } = error.response;
   const isBusy = status === 429 || (status >= 500 && data?.code !== 'invalid_model_reply');
@@ -69,11 +70,12 @@ export function createRelayClient({
     responseSchema: z.ZodType<Data>,
     signal: AbortSignal,
   ): Promise<RelayResult<Data>> {
+    const startMs = Date.now();
     try {
       const response = await httpClient.post(path, body, { signal });
       return { ok: true, data: responseSchema.parse(response.data) };
     } catch (error) {
-      return { ok: false, cause: classifyError(error) };
+      return { ok: false, cause: classifyError(error, Date.now() - startMs >= timeoutMs) };
     }
   }
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useSheet } from '@context/SheetContext';
 import { useTheme } from '@context/ThemeContext';
-import type { LoadStatus } from '@store/appState';
+import type { LoadStatus } from '@store/storeState';
 
 import { DeleteAllDataDialog } from './DeleteAllDataDialog';
 import { Button } from './ui/Button';
@@ -26,11 +26,9 @@ export function LoadStatusMessage({ status, onRetry }: LoadStatusMessageProps): 
   switch (status) {
     case 'loading':
       return (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={theme.brand.text}
-          style={styles.spinner}
-        />
+        <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.spinner}>
+          <ActivityIndicator aria-hidden color={theme.brand.text} />
+        </View>
       );
     case 'newerVersion':
       return (
@@ -59,5 +57,5 @@ export function LoadStatusMessage({ status, onRetry }: LoadStatusMessageProps): 
 }
 
 const styles = StyleSheet.create({
-  spinner: { flexGrow: 1 },
+  spinner: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import type { CalendarDate } from '@domain/calendarDate';
 import { getMonthStart, getMonthWeeks } from '@domain/calendarMonth';
 import { useDateFormatter } from '@hooks/useDateFormatter';
@@ -33,7 +33,7 @@ export function MonthGrid({
   const { formatDate } = useDateFormatter();
   const weeks = getMonthWeeks(
     monthStart,
-    useAppState((state) => state.firstDayOfWeek),
+    useStoreState((state) => state.firstDayOfWeek),
   );
   // The second week of every month has seven dates.
   const fullWeek = weeks[1]?.filter((date) => date !== null) ?? [];

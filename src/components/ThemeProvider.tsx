@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { ThemeContext } from '@context/ThemeContext';
-import { selectProfile } from '@store/selectors';
+import { selectAppearance } from '@store/selectors';
 import { DARK_THEME, LIGHT_THEME } from '@theme/colors';
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const systemColorScheme = useColorScheme();
-  const appearance = useAppState((state) => selectProfile(state)?.appearance ?? 'system');
+  const appearance = useStoreState(selectAppearance);
   const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark';
 
   return (

@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate, fromMoment, getDaysBetween, toMoment } from './calendarDate';
 import { type Cycle, getCycleStatus } from './cycle';
-import { CYCLE_LENGTH_RANGE } from './cycleLengths';
+import { isPlausibleCycleLength } from './cycleLengths';
 import type { Zone } from './zone';
 
 export const DAYS_PER_WEEK = 7;
@@ -68,8 +68,7 @@ export function getCalendarDay(
     return { date, position: null, periodStart: null, isAfterNextCycle: false };
   }
   const { zone, cycleDay, estimatedStartCount } = getCycleStatus(cycle, date);
-  const isPlausibleCycle =
-    cycle.cycleLength >= CYCLE_LENGTH_RANGE.min && cycle.cycleLength <= CYCLE_LENGTH_RANGE.max;
+  const isPlausibleCycle = isPlausibleCycleLength(cycle.cycleLength);
   const startSource = estimatedStartCount === 0 ? 'logged' : 'estimated';
 
   return {

@@ -1,5 +1,5 @@
 import { type CalendarDate, getDaysBetween } from './calendarDate';
-import { CYCLE_LENGTH_RANGE } from './cycleLengths';
+import { isPlausibleCycleLength } from './cycleLengths';
 
 interface CycleLengthEstimate {
   cycleLength: number;
@@ -25,7 +25,7 @@ function getUsableGaps(startDates: readonly CalendarDate[]): number[] {
   for (const startDate of [...startDates].sort().reverse()) {
     if (nextStartDate !== null) {
       const gap = getDaysBetween(startDate, nextStartDate);
-      if (gap >= CYCLE_LENGTH_RANGE.min && gap <= CYCLE_LENGTH_RANGE.max) {
+      if (isPlausibleCycleLength(gap)) {
         gaps.push(gap);
       }
     }

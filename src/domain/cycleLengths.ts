@@ -14,6 +14,10 @@ export const MAX_CYCLE_DAY = CYCLE_LENGTH_RANGE.max + MAX_OVERDUE_DAY_COUNT;
 /** Five PMS days and at least seven Green days follow the period. */
 const MIN_DAY_COUNT_AFTER_PERIOD = 12;
 
+export function isPlausibleCycleLength(dayCount: number): boolean {
+  return dayCount >= CYCLE_LENGTH_RANGE.min && dayCount <= CYCLE_LENGTH_RANGE.max;
+}
+
 export function getMaxPeriodLength(cycleLength: number): number {
   return cycleLength - MIN_DAY_COUNT_AFTER_PERIOD;
 }

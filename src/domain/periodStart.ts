@@ -20,6 +20,10 @@ export function getStartDates(periodStarts: PeriodStart[]): CalendarDate[] {
   return periodStarts.map((periodStart) => periodStart.startDate).sort();
 }
 
+export function getAnchorDate(periodStarts: PeriodStart[]): CalendarDate | undefined {
+  return getStartDates(periodStarts).at(-1);
+}
+
 /** Returns the entry nearest to `date` within CORRECTION_WINDOW_DAYS. */
 export function findNearbyStart(
   periodStarts: PeriodStart[],

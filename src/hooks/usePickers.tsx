@@ -1,5 +1,5 @@
 import { PickerSheet } from '@components/PickerSheet';
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { useDependencies } from '@context/DependenciesContext';
 import { useSheet } from '@context/SheetContext';
 import { useTheme } from '@context/ThemeContext';
@@ -42,8 +42,8 @@ export function usePickers(): Pickers {
   const { openSheet } = useSheet();
   const { colorScheme } = useTheme();
   const today = useToday();
-  const language = useAppState(selectLanguage);
-  const is24Hour = useAppState((state) => state.is24Hour);
+  const language = useStoreState(selectLanguage);
+  const is24Hour = useStoreState((state) => state.is24Hour);
 
   function openPicker(
     title: string,

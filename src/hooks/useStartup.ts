@@ -10,7 +10,7 @@ export function useStartup(appStore: AppStore): void {
 
   useEffect(() => {
     appStore.actions.loadCoreTables();
-    return appStore.connectDevice();
+    return appStore.subscribeToDevice();
   }, [appStore]);
 
   useEffect(() => {

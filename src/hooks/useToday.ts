@@ -1,6 +1,6 @@
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import type { CalendarDate } from '@domain/calendarDate';
 
 export function useToday(): CalendarDate {
-  return useAppState((state) => state.today);
+  return useStoreState((state) => state.today);
 }

@@ -24,16 +24,16 @@ const Stack = createNativeStackNavigator<MainParamList>();
 export function MainNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<MainParamList>();
   const { links, notifier } = useDependencies();
-  const { closeSheet } = useSheet();
+  const { dismissSheet } = useSheet();
 
   // A cold start opens Today anyway, so only taps that reach the running app need handling.
   useEffect(() => {
     function openToday(): void {
-      closeSheet();
+      dismissSheet();
       navigationRef.navigate('Tabs', { screen: 'Today' }, { pop: true });
     }
     return combineSubscriptions([notifier.onPress(openToday), links.onOpenUrl(openToday)]);
-  }, [closeSheet, links, navigationRef, notifier]);
+  }, [dismissSheet, links, navigationRef, notifier]);
 
   // Metro inlines imports, so getComponent defers a screen's modules until it is opened.
   // No screen is presented as a native modal, which would appear above the app lock.

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { PartnerDataContext } from '@context/PartnerDataContext';
 import { useSnackbar } from '@context/SnackbarContext';
 import { MissingAnchorScreen } from '@screens/periodLog/MissingAnchorScreen';
@@ -14,7 +14,7 @@ import { OnboardingNavigator } from './OnboardingNavigator';
 function useRecoveryNotice(): void {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const hasRecoveredData = useAppState((state) => state.hasRecoveredData);
+  const hasRecoveredData = useStoreState((state) => state.hasRecoveredData);
   const showNotice = useEffectEvent(() => showSnackbar({ text: t('storage.recovered') }));
   useEffect(() => {
     if (hasRecoveredData) {
@@ -25,7 +25,7 @@ function useRecoveryNotice(): void {
 
 /** Selects the navigator from the stored data. Requires the core tables. */
 export function RootNavigator(): ReactElement {
-  const tables = useAppState(
+  const tables = useStoreState(
     useShallow(({ tables: { profile, periodStarts, favourites } }) => ({
       profile,
       periodStarts,

@@ -4,5 +4,6 @@ import type { Unsubscribe } from './Unsubscribe';
 export type LifecycleState = 'active' | 'inactive' | 'background';
 
 export interface AppLifecycle {
+  getState(): LifecycleState;
   onChange(listener: (state: LifecycleState) => void): Unsubscribe;
 }

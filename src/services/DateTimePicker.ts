@@ -15,5 +15,5 @@ export interface PickerOptions {
 
 /** Android shows a system dialog. iOS supplies a view, which the app puts in a bottom sheet. */
 export type DateTimePicker =
-  | { presentation: 'dialog'; openDialog(options: PickerOptions): void }
+  | { presentation: 'dialog'; openDialog(options: PickerOptions): void; closeDialog(): void }
   | { presentation: 'inline'; InlinePicker: ComponentType<PickerOptions> };

@@ -10,6 +10,7 @@ import type { LinearGradient } from './LinearGradient';
 import type { Links } from './Links';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { Notifier } from './Notifier';
+import type { SystemAppearance } from './SystemAppearance';
 import type { WidgetStorage } from './WidgetStorage';
 
 export interface BuildConfiguration {
@@ -30,6 +31,7 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   notifier: Notifier;
   storage: KeyValueStorage;
+  systemAppearance: SystemAppearance;
   widgetStorage: WidgetStorage;
 }
 

@@ -2,25 +2,25 @@ import type { Services } from '@services/Dependencies';
 import type { Unsubscribe } from '@services/Unsubscribe';
 
 import { type Actions, createActions } from './actions/createActions';
-import { type AppStateStore, createAppStateStore } from './appState';
+import { type StateStore, createStateStore } from './storeState';
 import { Database } from './persistence/Database';
-import { connectDevice, startDeferredTasks } from './subscriptions';
+import { subscribeToDevice, startDeferredTasks } from './subscriptions';
 
 export interface AppStore {
-  store: AppStateStore;
+  store: StateStore;
   actions: Actions;
-  connectDevice(): Unsubscribe;
+  subscribeToDevice(): Unsubscribe;
   startDeferredTasks(): Unsubscribe;
 }
 
 export function createAppStore(services: Services): AppStore {
-  const store = createAppStateStore(services);
-  const context = { services, store, database: new Database(services.storage, store) };
-  const actions = createActions(context);
+  const store = createStateStore(services);
+  const dependencies = { services, store, database: new Database(services.storage, store) };
+  const actions = createActions(dependencies);
   return {
     store,
     actions,
-    connectDevice: () => connectDevice(context, actions),
-    startDeferredTasks: () => startDeferredTasks(context, actions),
+    subscribeToDevice: () => subscribeToDevice(dependencies, actions),
+    startDeferredTasks: () => startDeferredTasks(dependencies, actions),
   };
 }

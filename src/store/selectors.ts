@@ -6,7 +6,7 @@ import type { Profile } from '@domain/profile';
 import { countCycles, type TipContext } from '@domain/tipSelection';
 import type { Language } from '@i18n/languages';
 
-import type { AppState } from './appState';
+import type { StoreState } from './storeState';
 import type { Tables } from './persistence/tables';
 
 /** The data that exists once Setup is complete, in the form that the domain functions take. */
@@ -51,36 +51,40 @@ export function getDailyTip(tables: Tables, date: CalendarDate): DailyTip | null
   return partnerData && resolveDailyTip(partnerData, tables.dailyTips, date);
 }
 
-export function selectProfile(state: AppState): Profile | undefined {
+export function selectProfile(state: StoreState): Profile | undefined {
   return state.tables.profile[0];
 }
 
-export function selectLanguage(state: AppState): Language {
+export function selectLanguage(state: StoreState): Language {
   return selectProfile(state)?.language ?? state.deviceLanguage;
 }
 
-export function selectIsPremium(state: AppState): boolean {
+export function selectAppearance(state: StoreState): Profile['appearance'] {
+  return selectProfile(state)?.appearance ?? 'system';
+}
+
+export function selectIsPremium(state: StoreState): boolean {
   const [entitlement] = state.tables.entitlement;
   return entitlement !== undefined && isPremiumActive(entitlement, state.now);
 }
 
-export function selectHasAiConsent(state: AppState): boolean {
+export function selectHasAiConsent(state: StoreState): boolean {
   return selectProfile(state)?.aiConsent === 'granted';
 }
 
-export function selectIsAiAllowed(state: AppState): boolean {
+export function selectIsAiAllowed(state: StoreState): boolean {
   return selectHasAiConsent(state) && selectIsPremium(state);
 }
 
-export function selectIsLockEnabled(state: AppState): boolean {
+export function selectIsLockEnabled(state: StoreState): boolean {
   return selectProfile(state)?.appLockEnabled ?? false;
 }
 
-export function selectIsLocked(state: AppState): boolean {
+export function selectIsLocked(state: StoreState): boolean {
   return selectIsLockEnabled(state) && !state.isOwnerAuthenticated;
 }
 
 /** With the lock on, the content is also covered outside the foreground, for the app switcher. */
-export function selectIsContentCovered(state: AppState): boolean {
+export function selectIsContentCovered(state: StoreState): boolean {
   return selectIsLocked(state) || (selectIsLockEnabled(state) && state.lifecycleState !== 'active');
 }

@@ -2,20 +2,31 @@ import { i18n } from '@i18n/i18n';
 import type { Unsubscribe } from '@services/Unsubscribe';
 
 import type { Actions } from './actions/createActions';
-import { type AppState, readDeviceState } from './appState';
+import { type StoreState, readDeviceState } from './storeState';
+import { ignoreError } from './ignoreError';
 import { createNotificationOutput } from './outputs/notificationOutput';
 import { syncOutput } from './outputs/Output';
 import { createWidgetOutput } from './outputs/widgetOutput';
-import { selectIsAiAllowed, selectIsLockEnabled, selectLanguage, selectProfile } from './selectors';
-import type { StoreContext } from './StoreContext';
+import {
+  selectAppearance,
+  selectIsAiAllowed,
+  selectIsLockEnabled,
+  selectLanguage,
+  selectProfile,
+} from './selectors';
+import type { StoreDependencies } from './StoreDependencies';
 import { combineSubscriptions, watchState } from './watchState';
 
-function selectIsInUse(state: AppState): boolean {
+function selectIsActiveWithProfile(state: StoreState): boolean {
   return state.lifecycleState === 'active' && selectProfile(state) !== undefined;
 }
 
 /** Keeps the state and the phone in step. The first frame depends on these subscriptions. */
-export function connectDevice({ services, store }: StoreContext, actions: Actions): Unsubscribe {
+export function subscribeToDevice(
+  { services, store }: StoreDependencies,
+  actions: Actions,
+): Unsubscribe {
+  store.setState({ lifecycleState: services.appLifecycle.getState() });
   return combineSubscriptions([
     services.clock.onTick(() => store.setState(readDeviceState(services))),
     services.appLifecycle.onChange((lifecycleState) => {
@@ -23,6 +34,9 @@ export function connectDevice({ services, store }: StoreContext, actions: Action
       store.setState({ ...readDeviceState(services), lifecycleState });
     }),
     watchState(store, selectLanguage, (language) => i18n.changeLanguage(language)),
+    watchState(store, selectAppearance, (appearance) =>
+      services.systemAppearance.setAppearance(appearance),
+    ),
     watchState(store, selectIsLockEnabled, (isEnabled) =>
       services.deviceLock.setAppSwitcherHidden(isEnabled),
     ),
@@ -34,30 +48,32 @@ export function connectDevice({ services, store }: StoreContext, actions: Action
  * not reported, because each one runs again at the next foreground.
  */
 export function startDeferredTasks(
-  { services, store }: StoreContext,
+  { services, store }: StoreDependencies,
   actions: Actions,
 ): Unsubscribe {
   actions.loadChats();
 
   return combineSubscriptions([
-    watchState(store, selectIsInUse, (isInUse) => {
-      if (isInUse) {
-        Promise.allSettled([actions.readNotificationPermission(), actions.checkEntitlement()]);
+    watchState(store, selectIsActiveWithProfile, (isActiveWithProfile) => {
+      if (isActiveWithProfile) {
+        actions.readNotificationPermission();
+        actions.checkEntitlement().catch(ignoreError);
       }
     }),
     watchState(
       store,
       (state) => ({
-        isInUse: selectIsInUse(state),
+        isActiveWithProfile: selectIsActiveWithProfile(state),
         isAiAllowed: selectIsAiAllowed(state),
         today: state.today,
         profile: state.tables.profile,
         periodStarts: state.tables.periodStarts,
         favourites: state.tables.favourites,
       }),
-      ({ isInUse }) => {
-        if (isInUse) {
-          Promise.allSettled([actions.storeDailyTip(), actions.requestDailyAiTip()]);
+      ({ isActiveWithProfile }) => {
+        if (isActiveWithProfile) {
+          actions.storeDailyTip().catch(ignoreError);
+          actions.requestDailyAiTip().catch(ignoreError);
         }
       },
     ),

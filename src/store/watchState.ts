@@ -2,12 +2,12 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Unsubscribe } from '@services/Unsubscribe';
 
-import type { AppState, AppStateStore } from './appState';
+import type { StoreState, StateStore } from './storeState';
 
 /** Calls `listener` now, and again whenever the selected value changes by shallow comparison. */
 export function watchState<Value>(
-  store: AppStateStore,
-  selectValue: (state: AppState) => Value,
+  store: StateStore,
+  selectValue: (state: StoreState) => Value,
   listener: (value: Value) => void,
 ): Unsubscribe {
   let value = selectValue(store.getState());

@@ -72,6 +72,14 @@ describe('an unlocked app whose next authentication fails', () => {
     expect(screen.getByDisplayValue('Maya')).toBeOnTheScreen();
   });
 
+  it('leaves no picker open while locked', async () => {
+    await openSetting('Time');
+
+    await phone.resumeApp('2026-06-04T10:00');
+
+    expect(() => phone.picker.getOptions()).toThrow('Unable to find');
+  });
+
   it('does not let the lock be turned off', async () => {
     await openTab('Settings');
 
@@ -82,6 +90,18 @@ describe('an unlocked app whose next authentication fails', () => {
 });
 
 describe('a locked app', () => {
+  it('waits for the foreground before it shows the prompt', async () => {
+    const phone = await createPhone({ profile: { appLockEnabled: true } });
+    const authenticateOwner = jest.spyOn(phone.services.deviceLock, 'authenticateOwner');
+    phone.services.appLifecycle.setState('background');
+    await phone.launchApp();
+    expect(authenticateOwner).not.toHaveBeenCalled();
+
+    await act(async () => phone.services.appLifecycle.setState('active'));
+
+    expect(authenticateOwner).toHaveBeenCalledTimes(1);
+  });
+
   it('opens with its data after the passcode is removed from the phone', async () => {
     const phone = await createPhone({ profile: { appLockEnabled: true } });
     setAuthenticationResult(phone, 'unavailable');

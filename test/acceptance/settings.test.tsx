@@ -62,6 +62,15 @@ describe('the cycle settings', () => {
 });
 
 describe('Settings', () => {
+  it('passes the chosen appearance to the system', async () => {
+    const phone = await renderApp();
+    await openSetting('Appearance');
+
+    await selectOption('Dark');
+
+    expect(phone.services.systemAppearance.appearance).toBe('dark');
+  });
+
   afterEach(() => {
     useColorScheme.mockReturnValue('light');
   });

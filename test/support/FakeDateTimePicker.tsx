@@ -18,7 +18,11 @@ export class FakeDateTimePicker {
   readonly dependency: DateTimePicker =
     Platform.OS === 'ios'
       ? { presentation: 'inline', InlinePicker }
-      : { presentation: 'dialog', openDialog: (options) => (this.dialogOptions = options) };
+      : {
+          presentation: 'dialog',
+          openDialog: (options) => (this.dialogOptions = options),
+          closeDialog: () => (this.dialogOptions = null),
+        };
 
   /** Returns the options of the open picker. Throws if none is open. */
   getOptions(): PickerOptions {

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '@theme/layout';
 
 export function ChipGroup(props: Omit<ViewProps, 'style'>): ReactElement {
-  return <View {...props} style={styles.group} />;
+  return <View {...props} collapsable={false} style={styles.group} />;
 }
 
 const styles = StyleSheet.create({

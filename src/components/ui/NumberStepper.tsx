@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { TEXT_STYLES } from '@theme/typography';
+
 import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { MinusIcon, PlusIcon } from './icons';
@@ -68,5 +70,5 @@ export function NumberStepper({
 const styles = StyleSheet.create({
   controls: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
   // A nested text's line height applies to the whole line on Android.
-  unit: { letterSpacing: 0, lineHeight: 38 },
+  unit: { letterSpacing: 0, lineHeight: TEXT_STYLES.display.lineHeight },
 });

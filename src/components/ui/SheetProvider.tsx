@@ -1,13 +1,14 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SheetContext, type SheetControls } from '@context/SheetContext';
 
-import { OpenSheet } from './OpenSheet';
+import { DismissibleSheet, type DismissibleSheetHandle } from './DismissibleSheet';
 
 /** Draws the sheet inside the app's view tree. A native modal would appear above the app lock. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
   const [content, setContent] = useState<ReactElement | null>(null);
+  const sheetRef = useRef<DismissibleSheetHandle>(null);
   const controls = useMemo<SheetControls>(
     () => ({
       openSheet: (nextContent) => {
@@ -15,6 +16,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
         setContent(nextContent);
       },
       closeSheet: () => setContent(null),
+      dismissSheet: () => sheetRef.current?.dismissSheet(),
     }),
     [],
   );
@@ -31,7 +33,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
       </View>
       {content && (
         <SheetContext value={contentControls}>
-          <OpenSheet>{content}</OpenSheet>
+          <DismissibleSheet ref={sheetRef}>{content}</DismissibleSheet>
         </SheetContext>
       )}
     </>

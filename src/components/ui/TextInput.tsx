@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
+  Platform,
   StyleSheet,
 } from 'react-native';
 
@@ -32,6 +33,8 @@ export function TextInput({
       cursorColor={theme.brand.text}
       keyboardAppearance={theme.colorScheme}
       placeholderTextColor={theme.textCaption}
+      // iOS colours the cursor through this prop. Android would draw an opaque highlight with it.
+      selectionColor={Platform.OS === 'ios' ? theme.brand.text : undefined}
       style={[
         styles.input,
         { backgroundColor: theme.surface, borderColor, color: theme.text },

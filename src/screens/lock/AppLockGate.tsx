@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
+import { useDependencies } from '@context/DependenciesContext';
 import { selectIsContentCovered, selectIsLocked } from '@store/selectors';
 
 import { LockScreen } from './LockScreen';
@@ -9,14 +10,19 @@ import { SplashScreen } from './SplashScreen';
 
 /** Covers its children while the app is locked. They stay mounted, so typed text is kept. */
 export function AppLockGate({ children }: { children: ReactNode }): ReactElement {
-  const isLocked = useAppState(selectIsLocked);
-  const isCovered = useAppState(selectIsContentCovered);
+  const { dateTimePicker } = useDependencies();
+  const isLocked = useStoreState(selectIsLocked);
+  const isCovered = useStoreState(selectIsContentCovered);
 
+  // The keyboard and Android's picker are system windows, which the cover cannot hide.
   useEffect(() => {
     if (isLocked) {
       Keyboard.dismiss();
+      if (dateTimePicker.presentation === 'dialog') {
+        dateTimePicker.closeDialog();
+      }
     }
-  }, [isLocked]);
+  }, [dateTimePicker, isLocked]);
 
   return (
     <>

@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
 import { Button, Text } from '@components/ui';
 import { LockIcon } from '@components/ui/icons';
-import { useActions } from '@context/AppStoreContext';
+import { useActions, useStoreState } from '@context/AppStoreContext';
 import { useAndroidBack } from '@hooks/useAndroidBack';
 
 import { SplashScreen } from './SplashScreen';
@@ -12,16 +12,37 @@ import { SplashScreen } from './SplashScreen';
 export function LockScreen(): ReactElement {
   const { t } = useTranslation();
   const { authenticateOwner } = useActions();
+  const isActive = useStoreState((state) => state.lifecycleState === 'active');
+  const hasPrompted = useRef(false);
+  const [isPrompting, setIsPrompting] = useState(false);
 
-  function showPrompt(): void {
-    authenticateOwner(t('lock.prompt'));
+  async function showPrompt(): Promise<void> {
+    hasPrompted.current = true;
+    setIsPrompting(true);
+    await authenticateOwner(t('lock.prompt'));
+    setIsPrompting(false);
   }
+
+  // Android never answers a prompt that is requested in the background.
   const showFirstPrompt = useEffectEvent(showPrompt);
-  useEffect(() => showFirstPrompt(), []);
+  useEffect(() => {
+    if (isActive && !hasPrompted.current) {
+      showFirstPrompt();
+    }
+  }, [isActive]);
   useAndroidBack(() => BackHandler.exitApp());
 
   return (
-    <SplashScreen footer={<Button label={t('lock.unlock')} icon={LockIcon} onPress={showPrompt} />}>
+    <SplashScreen
+      footer={
+        <Button
+          label={t('lock.unlock')}
+          icon={LockIcon}
+          isBusy={isPrompting}
+          onPress={showPrompt}
+        />
+      }
+    >
       <Text variant="title" role="heading" isCentered>
         {t('lock.title')}
       </Text>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, BulletRow, Button, SectionTitle, TextButton } from '@components/ui';
 import { CheckIcon, CircleCheckIcon } from '@components/ui/icons';
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { useDependencies } from '@context/DependenciesContext';
 import { useTheme } from '@context/ThemeContext';
 import { useRestorePurchases } from '@hooks/useRestorePurchases';
@@ -22,8 +22,8 @@ export function Paywall(): ReactElement {
   const theme = useTheme();
   const navigation = useNavigation();
   const { billing, links } = useDependencies();
-  const isPremium = useAppState(selectIsPremium);
-  const hasAiConsent = useAppState(selectHasAiConsent);
+  const isPremium = useStoreState(selectIsPremium);
+  const hasAiConsent = useStoreState(selectHasAiConsent);
   const [restorePurchases, isRestoring] = useRestorePurchases();
   const [openTerms] = useTask(() => links.openUrl(billing.termsUrl), t('common.linkFailed'));
 

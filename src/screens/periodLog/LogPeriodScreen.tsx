@@ -12,10 +12,10 @@ import {
   Text,
   TextButton,
 } from '@components/ui';
-import { useActions, useAppState } from '@context/AppStoreContext';
+import { useActions, useStoreState } from '@context/AppStoreContext';
 import { useSnackbar } from '@context/SnackbarContext';
 import type { CalendarDate } from '@domain/calendarDate';
-import { getStartDates, type PeriodStart } from '@domain/periodStart';
+import { getAnchorDate, type PeriodStart } from '@domain/periodStart';
 import { useDateFormatter } from '@hooks/useDateFormatter';
 import { useTask } from '@hooks/useTask';
 import { useToday } from '@hooks/useToday';
@@ -32,7 +32,7 @@ export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPerio
   const { logPeriodStart, movePeriodStart } = useActions();
   const { formatShortDate } = useDateFormatter();
   const showSnackbar = useSnackbar();
-  const periodStarts = useAppState((state) => state.tables.periodStarts);
+  const periodStarts = useStoreState((state) => state.tables.periodStarts);
   const listRef = useRef<FlashListRef<PeriodStart>>(null);
   const [date, setDate] = useState<CalendarDate | null>(
     route.params ? route.params.initialDate : today,
@@ -59,7 +59,7 @@ export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPerio
   }, []);
 
   const [saveDraft, isSaving] = useTask(async (savedDraft: PeriodDraft) => {
-    const anchorDate = getStartDates(applyDraft(savedDraft, periodStarts)).at(-1);
+    const anchorDate = getAnchorDate(applyDraft(savedDraft, periodStarts));
     await (editedStart
       ? movePeriodStart(editedStart.id, savedDraft.date)
       : logPeriodStart(savedDraft.date));

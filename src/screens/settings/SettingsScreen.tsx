@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenTitle, Text } from '@components/ui';
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { selectIsPremium } from '@store/selectors';
 
 import { AppSection } from './components/AppSection';
@@ -14,7 +14,7 @@ import { SubscriptionSection } from './components/SubscriptionSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const isPremium = useAppState(selectIsPremium);
+  const isPremium = useStoreState(selectIsPremium);
   return (
     <Screen>
       <ScreenTitle title={t('tab.settings')} />

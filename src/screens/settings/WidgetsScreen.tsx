@@ -14,7 +14,7 @@ import {
 } from '@components/ui';
 import { CrownIcon } from '@components/ui/icons';
 import { WidgetPreviews } from '@components/widgets/WidgetPreviews';
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { usePartnerData } from '@context/PartnerDataContext';
 import { useTheme } from '@context/ThemeContext';
 import { buildWidgetSnapshot } from '@domain/buildWidgetSnapshot';
@@ -29,8 +29,8 @@ export function WidgetsScreen({ navigation }: MainScreenProps<'Widgets'>): React
   const { t } = useTranslation();
   const theme = useTheme();
   const { cycle } = usePartnerData();
-  const now = useAppState((state) => state.now);
-  const isPremium = useAppState(selectIsPremium);
+  const now = useStoreState((state) => state.now);
+  const isPremium = useStoreState(selectIsPremium);
   // The previews show the data with or without Premium, so the user sees what it unlocks.
   const snapshot = buildWidgetSnapshot({
     cycle,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList, ListRow, NavigationBar, Screen, Text } from '@components/ui';
 import { CheckIcon } from '@components/ui/icons';
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { usePartnerData } from '@context/PartnerDataContext';
 import { useTheme } from '@context/ThemeContext';
 import { getActionKey, renderCompletedAction } from '@domain/completedAction';
@@ -15,7 +15,7 @@ export function RecentActionsScreen(): ReactElement {
   const theme = useTheme();
   const partnerData = usePartnerData();
   const { formatShortDate } = useDateFormatter();
-  const completedActions = useAppState((state) => state.tables.completedActions);
+  const completedActions = useStoreState((state) => state.tables.completedActions);
 
   return (
     <Screen hasOwnScrolling header={<NavigationBar title={t('recentActions.title')} />}>

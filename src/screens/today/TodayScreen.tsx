@@ -21,7 +21,7 @@ import {
   HeartIcon,
   ListChecksIcon,
 } from '@components/ui/icons';
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { usePartnerData } from '@context/PartnerDataContext';
 import { useTheme } from '@context/ThemeContext';
 import { getCycleStatus } from '@domain/cycle';
@@ -41,8 +41,8 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const { formatDate } = useDateFormatter();
   const { cycle, favourites, profile } = usePartnerData();
-  const hasCompletedActions = useAppState((state) => state.tables.completedActions.length > 0);
-  const isAiAllowed = useAppState(selectIsAiAllowed);
+  const hasCompletedActions = useStoreState((state) => state.tables.completedActions.length > 0);
+  const isAiAllowed = useStoreState(selectIsAiAllowed);
   const dailyTip = useDailyTip();
   const { chooseAnotherTip, isChoosing, refreshAiTip, isRefreshing } = useTipRequests(
     dailyTip.isDone,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { usePartnerData } from '@context/PartnerDataContext';
 import { isTipDone } from '@domain/completedAction';
 import { type DailyTip, resolveDailyTip, resolveLocalTip } from '@domain/dailyTip';
@@ -17,8 +17,8 @@ export function useDailyTip(): DailyTipView {
   const { t } = useTranslation();
   const today = useToday();
   const partnerData = usePartnerData();
-  const dailyTips = useAppState((state) => state.tables.dailyTips);
-  const completedActions = useAppState((state) => state.tables.completedActions);
+  const dailyTips = useStoreState((state) => state.tables.dailyTips);
+  const completedActions = useStoreState((state) => state.tables.completedActions);
 
   const tip = resolveDailyTip(partnerData, dailyTips, today);
   const reason =

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, NavigationBar, Screen, StateMessage } from '@components/ui';
 import { EllipsisIcon, MessageCircleHeartIcon } from '@components/ui/icons';
 import { ZoneBadge } from '@components/ZoneBadge';
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { usePartnerData } from '@context/PartnerDataContext';
 import { useSheet } from '@context/SheetContext';
 import { getCycleStatus } from '@domain/cycle';
@@ -22,10 +22,10 @@ export function ThreadScreen({ navigation, route }: MainScreenProps<'Thread'>): 
   const { t } = useTranslation();
   const { openSheet } = useSheet();
   const { zone } = getCycleStatus(usePartnerData().cycle, useToday());
-  const thread = useAppState((state) =>
+  const thread = useStoreState((state) =>
     state.tables.chatThreads.findLast(({ id }) => id === threadId),
   );
-  const allMessages = useAppState((state) => state.tables.chatMessages);
+  const allMessages = useStoreState((state) => state.tables.chatMessages);
   const messages = useMemo(
     () => allMessages.filter((message) => message.threadId === threadId),
     [allMessages, threadId],

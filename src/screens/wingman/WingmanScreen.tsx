@@ -7,7 +7,7 @@ import { DeleteAllDataDialog } from '@components/DeleteAllDataDialog';
 import { LoadStatusMessage } from '@components/LoadStatusMessage';
 import { Button, Screen, ScreenTitle, StateMessage } from '@components/ui';
 import { LockIcon, MessageCircleHeartIcon, PlusIcon } from '@components/ui/icons';
-import { useActions, useAppState } from '@context/AppStoreContext';
+import { useActions, useStoreState } from '@context/AppStoreContext';
 import { useSheet } from '@context/SheetContext';
 import { Paywall } from '@screens/paywall/Paywall';
 import { selectIsAiAllowed } from '@store/selectors';
@@ -21,8 +21,8 @@ export function WingmanScreen(): ReactElement {
   const navigation = useNavigation();
   const { loadChats } = useActions();
   const { openSheet } = useSheet();
-  const wingmanState = useAppState(selectWingmanState);
-  const canStartChat = useAppState(
+  const wingmanState = useStoreState(selectWingmanState);
+  const canStartChat = useStoreState(
     (state) => selectIsAiAllowed(state) && state.loadStatus.chat === 'ready',
   );
 

@@ -1,9 +1,9 @@
-import type { AppState, LoadStatus } from '@store/appState';
+import type { StoreState, LoadStatus } from '@store/storeState';
 import { selectHasAiConsent, selectIsPremium } from '@store/selectors';
 
 type WingmanState = 'locked' | 'paywall' | 'empty' | 'threads' | Exclude<LoadStatus, 'ready'>;
 
-export function selectWingmanState(state: AppState): WingmanState {
+export function selectWingmanState(state: StoreState): WingmanState {
   if (!selectHasAiConsent(state)) {
     return 'locked';
   }

@@ -13,6 +13,7 @@ import { keyValueStorage } from './keyValueStorage';
 import { links } from './links';
 import { createNetworkMonitor } from './networkMonitor';
 import { createNotifier } from './notifier';
+import { systemAppearance } from './systemAppearance';
 import { widgetStorage } from './widgetStorage';
 
 export function createNativeDependencies(): Dependencies {
@@ -30,6 +31,7 @@ export function createNativeDependencies(): Dependencies {
     networkMonitor: createNetworkMonitor(),
     notifier: createNotifier(),
     storage: keyValueStorage,
+    systemAppearance,
     widgetStorage,
   };
 }

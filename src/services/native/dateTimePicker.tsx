@@ -15,6 +15,11 @@ function openDialog(options: PickerOptions): void {
   });
 }
 
+function closeDialog(): void {
+  DateTimePickerAndroid.dismiss('date');
+  DateTimePickerAndroid.dismiss('time');
+}
+
 /** iOS has no `is24Hour` option: the locale's region selects the clock format. */
 function getPickerLocale({ mode, language, is24Hour }: PickerOptions): string {
   if (mode === 'date') {
@@ -44,9 +49,9 @@ function InlinePicker(options: PickerOptions): ReactElement {
 export const dateTimePicker: DateTimePicker =
   Platform.OS === 'ios'
     ? { presentation: 'inline', InlinePicker }
-    : { presentation: 'dialog', openDialog };
+    : { presentation: 'dialog', openDialog, closeDialog };
 
 const styles = StyleSheet.create({
   // The native view overrides `width` with its own, which can exceed a 320-point screen.
-  picker: { maxWidth: '100%' },
+  picker: { alignSelf: 'center', maxWidth: '100%' },
 });

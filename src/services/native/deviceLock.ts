@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 
 import type { AuthenticationResult, DeviceLock } from '@services/DeviceLock';
@@ -44,6 +44,10 @@ async function authenticateOnAndroid(promptTitle: string): Promise<Authenticatio
     service: SERVICE,
     storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
   });
+  // A prompt that is requested in the background never ends, and blocks every later one.
+  if (AppState.currentState === 'background') {
+    return 'failed';
+  }
   const item = await Keychain.setGenericPassword(USERNAME, PASSWORD, {
     service: SERVICE,
     // Without an explicit type the library can select a storage that needs no authentication.

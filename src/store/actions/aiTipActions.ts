@@ -3,7 +3,7 @@ import { type DailyTip, upsertDailyTip } from '@domain/dailyTip';
 
 import type { Tables } from '../persistence/tables';
 import { getDailyTip, selectIsAiAllowed } from '../selectors';
-import type { StoreContext } from '../StoreContext';
+import type { StoreDependencies } from '../StoreDependencies';
 import { callRelay } from './relayAccess';
 
 /** `unavailable`: consent, Premium or a connection is missing, so no request was made. */
@@ -27,8 +27,8 @@ function canReplaceTip(tables: Tables, currentTip: DailyTip, requestedTip: Daily
   );
 }
 
-export function createAiTipActions(context: StoreContext): AiTipActions {
-  const { services, store, database } = context;
+export function createAiTipActions(dependencies: StoreDependencies): AiTipActions {
+  const { services, store, database } = dependencies;
 
   async function isAiAvailable(): Promise<boolean> {
     return selectIsAiAllowed(store.getState()) && services.networkMonitor.isOnline();
@@ -36,7 +36,7 @@ export function createAiTipActions(context: StoreContext): AiTipActions {
 
   async function replaceTip(requestedTip: DailyTip, isChosen: boolean): Promise<AiTipOutcome> {
     const signal = database.getDeletionSignal();
-    const result = await callRelay(context, ({ client, sharedFields }) =>
+    const result = await callRelay(dependencies, ({ client, sharedFields }) =>
       client.requestTip(sharedFields, signal),
     );
     if (!result.ok || signal.aborted) {

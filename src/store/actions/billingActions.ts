@@ -1,7 +1,7 @@
 import type { PurchaseResult, StoreEntitlement } from '@services/Billing';
 
 import { selectProfile } from '../selectors';
-import type { StoreContext } from '../StoreContext';
+import type { StoreDependencies } from '../StoreDependencies';
 
 /** Each action rejects when the store fails. The cached entitlement then stays as it is. */
 export interface BillingActions {
@@ -12,7 +12,11 @@ export interface BillingActions {
   applyEntitlementChange(entitlement: StoreEntitlement): Promise<void>;
 }
 
-export function createBillingActions({ services, store, database }: StoreContext): BillingActions {
+export function createBillingActions({
+  services,
+  store,
+  database,
+}: StoreDependencies): BillingActions {
   const { billing, clock } = services;
   /** Counts checks and changes. A check whose number is no longer the latest is outdated. */
   let latestSequenceNumber = 0;

@@ -10,10 +10,11 @@ import {
 import { MAX_TABLE_BYTE_COUNT } from '@domain/limits';
 import { normalizeText } from '@domain/text';
 
+import { ignoreError } from '../ignoreError';
 import { TableSizeError } from '../persistence/tableFormat';
 import type { Tables } from '../persistence/tables';
 import { selectLanguage } from '../selectors';
-import type { StoreContext } from '../StoreContext';
+import type { StoreDependencies } from '../StoreDependencies';
 import { createRowMetadata } from './createRowMetadata';
 import { callRelay } from './relayAccess';
 
@@ -44,8 +45,8 @@ function appendMessage(
   };
 }
 
-export function createChatActions(context: StoreContext): ChatActions {
-  const { services, store, database } = context;
+export function createChatActions(dependencies: StoreDependencies): ChatActions {
+  const { services, store, database } = dependencies;
 
   function setInFlightMessageId(threadId: string, messageId: string | undefined): void {
     store.setState(({ inFlightMessageIds }) => ({
@@ -58,7 +59,7 @@ export function createChatActions(context: StoreContext): ChatActions {
     signal: AbortSignal,
   ): Promise<RelayResult<ChatResponse>> {
     const contextMessages = getContextMessages(store.getState().tables.chatMessages, message);
-    return callRelay(context, ({ client, installId, sharedFields, redactText }) => {
+    return callRelay(dependencies, ({ client, installId, sharedFields, redactText }) => {
       const messages = contextMessages.map((row) => ({
         role: row.role,
         body: redactText(getMessageText(row), row.language).slice(0, MAX_REDACTED_MESSAGE_LENGTH),
@@ -113,7 +114,7 @@ export function createChatActions(context: StoreContext): ChatActions {
     requestReply(message, signal)
       .then((result) => storeResult(message, result))
       // After a failed write the message stays pending, which the thread shows as failed.
-      .catch(() => undefined)
+      .catch(ignoreError)
       .finally(() => setInFlightMessageId(message.threadId, undefined));
     return 'saved';
   }
@@ -166,7 +167,7 @@ export function createChatActions(context: StoreContext): ChatActions {
 
     async reportReply(reply) {
       const signal = database.getDeletionSignal();
-      const result = await callRelay(context, ({ client, redactText }) =>
+      const result = await callRelay(dependencies, ({ client, redactText }) =>
         client.sendReport({ text: redactText(getMessageText(reply)) }, signal),
       );
       return result.ok;

@@ -1,4 +1,4 @@
-import type { StoreContext } from '../StoreContext';
+import type { StoreDependencies } from '../StoreDependencies';
 import { type AiTipActions, createAiTipActions } from './aiTipActions';
 import { type BillingActions, createBillingActions } from './billingActions';
 import { type ChatActions, createChatActions } from './chatActions';
@@ -25,18 +25,18 @@ export interface Actions
   deleteAllData(): Promise<void>;
 }
 
-export function createActions(context: StoreContext): Actions {
+export function createActions(dependencies: StoreDependencies): Actions {
   return {
-    ...createAiTipActions(context),
-    ...createBillingActions(context),
-    ...createChatActions(context),
-    ...createFavouriteActions(context),
-    ...createLockActions(context),
-    ...createNotificationActions(context),
-    ...createPeriodActions(context),
-    ...createProfileActions(context),
-    ...createTipActions(context),
-    loadCoreTables: () => context.database.loadGroup('core'),
-    deleteAllData: () => context.database.deleteAllData(),
+    ...createAiTipActions(dependencies),
+    ...createBillingActions(dependencies),
+    ...createChatActions(dependencies),
+    ...createFavouriteActions(dependencies),
+    ...createLockActions(dependencies),
+    ...createNotificationActions(dependencies),
+    ...createPeriodActions(dependencies),
+    ...createProfileActions(dependencies),
+    ...createTipActions(dependencies),
+    loadCoreTables: () => dependencies.database.loadGroup('core'),
+    deleteAllData: () => dependencies.database.deleteAllData(),
   };
 }

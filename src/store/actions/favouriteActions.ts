@@ -7,7 +7,7 @@ import {
 import { normalizeLine } from '@domain/text';
 
 import { selectLanguage } from '../selectors';
-import type { StoreContext } from '../StoreContext';
+import type { StoreDependencies } from '../StoreDependencies';
 import { createRowMetadata } from './createRowMetadata';
 
 /** Saving resolves to the reason for a refusal, or to null once the favourite is stored. */
@@ -22,7 +22,7 @@ export function createFavouriteActions({
   services,
   store,
   database,
-}: StoreContext): FavouriteActions {
+}: StoreDependencies): FavouriteActions {
   async function saveFavourite(input: Favourite): Promise<FavouriteError | null> {
     const favourite = { ...input, label: normalizeLine(input.label) };
     let error: FavouriteError | null = null;

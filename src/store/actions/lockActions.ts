@@ -1,7 +1,7 @@
 import type { LifecycleState } from '@services/AppLifecycle';
 import type { AuthenticationResult } from '@services/DeviceLock';
 
-import type { StoreContext } from '../StoreContext';
+import type { StoreDependencies } from '../StoreDependencies';
 
 export interface LockActions {
   /** Shows the system prompt, and unlocks the app unless the result is `failed`. */
@@ -12,7 +12,7 @@ export interface LockActions {
 
 const LOCK_TIMEOUT_MS = 60_000;
 
-export function createLockActions({ services, store }: StoreContext): LockActions {
+export function createLockActions({ services, store }: StoreDependencies): LockActions {
   let backgroundStartMs: number | null = null;
 
   return {

@@ -1,6 +1,6 @@
 import type { NotificationPermission } from '@services/Notifier';
 
-import type { StoreContext } from '../StoreContext';
+import type { StoreDependencies } from '../StoreDependencies';
 
 /** Neither action rejects. After a failure the permission is read at the next foreground. */
 export interface NotificationActions {
@@ -8,7 +8,10 @@ export interface NotificationActions {
   requestNotificationPermission(): Promise<void>;
 }
 
-export function createNotificationActions({ services, store }: StoreContext): NotificationActions {
+export function createNotificationActions({
+  services,
+  store,
+}: StoreDependencies): NotificationActions {
   async function storePermission(result: Promise<NotificationPermission>): Promise<void> {
     const notificationPermission = await result.catch(() => null);
     if (notificationPermission !== null) {

@@ -1,8 +1,8 @@
 import type { CalendarDate } from '@domain/calendarDate';
-import { getStartDates, mergeStart, moveStart, type PeriodStart } from '@domain/periodStart';
+import { getAnchorDate, mergeStart, moveStart, type PeriodStart } from '@domain/periodStart';
 
 import type { Tables } from '../persistence/tables';
-import type { StoreContext } from '../StoreContext';
+import type { StoreDependencies } from '../StoreDependencies';
 import { createRowMetadata } from './createRowMetadata';
 
 export interface PeriodActions {
@@ -24,14 +24,14 @@ export function replacePeriodStarts(
   tables: PeriodTables,
   periodStarts: PeriodStart[],
 ): PeriodTables {
-  if (getStartDates(periodStarts).at(-1) === getStartDates(tables.periodStarts).at(-1)) {
+  if (getAnchorDate(periodStarts) === getAnchorDate(tables.periodStarts)) {
     return { periodStarts, profile: tables.profile };
   }
   const profile = tables.profile.map((row) => ({ ...row, overdueConfirmedDate: null }));
   return { periodStarts, profile };
 }
 
-export function createPeriodActions({ services, database }: StoreContext): PeriodActions {
+export function createPeriodActions({ services, database }: StoreDependencies): PeriodActions {
   function writePeriodStarts(getRows: (rows: PeriodStart[]) => PeriodStart[]): Promise<void> {
     return database.writeTables((tables) =>
       replacePeriodStarts(tables, getRows(tables.periodStarts)),

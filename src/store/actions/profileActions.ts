@@ -7,7 +7,7 @@ import { type Profile, profileSchema, toPartnerName } from '@domain/profile';
 
 import type { Tables } from '../persistence/tables';
 import { getPartnerNames } from '../selectors';
-import type { StoreContext } from '../StoreContext';
+import type { StoreDependencies } from '../StoreDependencies';
 import { createRowMetadata } from './createRowMetadata';
 
 export interface SetupInput
@@ -47,7 +47,11 @@ function replaceProfile(tables: Tables, newProfile: Profile): Partial<Tables> {
   return { profile: [profile], partnerNames: names.map((name) => ({ name })) };
 }
 
-export function createProfileActions({ services, store, database }: StoreContext): ProfileActions {
+export function createProfileActions({
+  services,
+  store,
+  database,
+}: StoreDependencies): ProfileActions {
   function writeProfile(getChanges: (profile: Profile) => Partial<Profile>): Promise<void> {
     return database.writeTables((tables) => {
       const [profile] = tables.profile;

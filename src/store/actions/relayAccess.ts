@@ -6,7 +6,7 @@ import { createRedactor } from '@domain/redaction';
 import type { Language } from '@i18n/languages';
 
 import { getPartnerData, getPartnerNames, selectHasAiConsent } from '../selectors';
-import type { StoreContext } from '../StoreContext';
+import type { StoreDependencies } from '../StoreDependencies';
 
 interface RelayAccess {
   client: RelayClient;
@@ -21,19 +21,19 @@ function createRequestRedactor(
   partnerNames: string[],
   language: Language,
 ): RelayAccess['redactText'] {
-  const redactText = createRedactor({ partnerNames, language });
+  const redactInSelectedLanguage = createRedactor({ partnerNames, language });
   return (text, typedLanguage = language) => {
     if (typedLanguage === language) {
-      return redactText(text);
+      return redactInSelectedLanguage(text);
     }
-    const redactTypedText = createRedactor({ partnerNames, language: typedLanguage });
-    return redactText(redactTypedText(text));
+    const redactInTypedLanguage = createRedactor({ partnerNames, language: typedLanguage });
+    return redactInSelectedLanguage(redactInTypedLanguage(text));
   };
 }
 
 /** The only code that constructs a relay client. It does so only with stored consent. */
 export async function callRelay<Data>(
-  { services, store }: StoreContext,
+  { services, store }: StoreDependencies,
   sendRequest: (access: RelayAccess) => Promise<RelayResult<Data>>,
 ): Promise<RelayResult<Data>> {
   if (!(await services.networkMonitor.isOnline())) {

@@ -9,7 +9,7 @@ import { createDailyTip, type DailyTip, resolveDailyTip, upsertDailyTip } from '
 import { selectAlternativeTip } from '@domain/tipSelection';
 
 import { getDailyTip, getPartnerData } from '../selectors';
-import type { StoreContext } from '../StoreContext';
+import type { StoreDependencies } from '../StoreDependencies';
 
 export interface TipActions {
   /** Stores the tip that Today shows, so that it holds for the rest of the date. */
@@ -18,7 +18,7 @@ export interface TipActions {
   setTipDone(tip: DailyTip, isDone: boolean): Promise<void>;
 }
 
-export function createTipActions({ store, database }: StoreContext): TipActions {
+export function createTipActions({ store, database }: StoreDependencies): TipActions {
   return {
     storeDailyTip() {
       return database.writeTables((tables) => {

@@ -52,7 +52,7 @@ export function createNotificationOutput({
       return { channelName: t('notification.channelName'), notifications, permission };
     },
 
-    getComparisonKey: (plan) => JSON.stringify(plan),
+    serializeValue: (plan) => JSON.stringify(plan),
 
     async writeValue(plan) {
       // Only cancelAll removes delivered notifications, so a later plan repeats one that failed.

@@ -27,7 +27,7 @@ export function createWidgetOutput({
       });
     },
 
-    getComparisonKey: (snapshot) => JSON.stringify({ ...snapshot, updatedAt: undefined }),
+    serializeValue: (snapshot) => JSON.stringify({ ...snapshot, updatedAt: undefined }),
 
     writeValue: (snapshot) =>
       snapshot === null ? widgetStorage.clearSnapshot() : widgetStorage.writeSnapshot(snapshot),

@@ -3,7 +3,7 @@ import uuid from 'react-native-uuid';
 import { MAX_TABLE_BYTE_COUNT } from '@domain/limits';
 import type { KeyValueStorage } from '@services/KeyValueStorage';
 
-import type { AppStateStore, LoadStatus } from '../appState';
+import type { StateStore, LoadStatus } from '../storeState';
 import { createTaskQueue } from '../taskQueue';
 import { NewerVersionError, parseTable, serializeTable } from './tableFormat';
 import { EMPTY_TABLES, TABLE_GROUPS, TABLE_NAMES, type TableGroup, type Tables } from './tables';
@@ -22,7 +22,7 @@ export class Database {
 
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly store: AppStateStore,
+    private readonly store: StateStore,
   ) {}
 
   /** Returns a signal that aborts when the data that exists now is deleted. */

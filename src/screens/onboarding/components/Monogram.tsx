@@ -13,7 +13,7 @@ export function Monogram({ name }: { name: string | null }): ReactElement {
     <View aria-hidden style={styles.container}>
       <BrandMark size={164}>
         {initial && (
-          <Text variant="numeral" color={theme.brand.text}>
+          <Text variant="numeral" color={theme.brand.text} style={styles.initial}>
             {initial}
           </Text>
         )}
@@ -24,4 +24,6 @@ export function Monogram({ name }: { name: string | null }): ReactElement {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
+  // The numeral's line height would clip an accent on a capital.
+  initial: { lineHeight: 60 },
 });

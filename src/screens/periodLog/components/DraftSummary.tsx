@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CyclePreview } from '@components/CyclePreview';
 import { Banner, InlineError } from '@components/ui';
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { CORRECTION_WINDOW_DAYS } from '@domain/periodStart';
 import { useDateFormatter } from '@hooks/useDateFormatter';
 import { replacePeriodStarts } from '@store/actions/periodActions';
@@ -20,7 +20,7 @@ interface DraftSummaryProps {
 export function DraftSummary({ draft, notice }: DraftSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatShortDate } = useDateFormatter();
-  const tables = useAppState((state) => state.tables);
+  const tables = useStoreState((state) => state.tables);
 
   const noticeText =
     notice &&

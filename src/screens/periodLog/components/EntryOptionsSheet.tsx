@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, ListSection, SheetContent } from '@components/ui';
 import { CalendarIcon, TrashIcon } from '@components/ui/icons';
-import { useActions, useAppState } from '@context/AppStoreContext';
+import { useActions, useStoreState } from '@context/AppStoreContext';
 import { useSheet } from '@context/SheetContext';
 import { useSnackbar } from '@context/SnackbarContext';
 import { useTheme } from '@context/ThemeContext';
@@ -27,10 +27,10 @@ export function EntryOptionsSheet({
   const { closeSheet } = useSheet();
   const showSnackbar = useSnackbar();
   const { formatDate, formatShortDate } = useDateFormatter();
-  const overdueConfirmedDate = useAppState(
+  const overdueConfirmedDate = useStoreState(
     (state) => selectProfile(state)?.overdueConfirmedDate ?? null,
   );
-  const isOnlyEntry = useAppState((state) => state.tables.periodStarts.length === 1);
+  const isOnlyEntry = useStoreState((state) => state.tables.periodStarts.length === 1);
 
   const [restoreEntry] = useTask(() =>
     actions.restorePeriodStart(periodStart, overdueConfirmedDate),

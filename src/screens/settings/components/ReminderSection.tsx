@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, ListSection, SwitchRow } from '@components/ui';
 import { AlarmClockIcon, BellIcon, BellOffIcon, ClockIcon, EyeOffIcon } from '@components/ui/icons';
-import { useActions, useAppState } from '@context/AppStoreContext';
+import { useActions, useStoreState } from '@context/AppStoreContext';
 import { useDependencies } from '@context/DependenciesContext';
 import { usePartnerData } from '@context/PartnerDataContext';
 import { useTheme } from '@context/ThemeContext';
@@ -19,7 +19,7 @@ export function ReminderSection(): ReactElement {
   const { formatTime } = useDateFormatter();
   const { pickTime } = usePickers();
   const { notifyEnabled, notifyTime, hideReminderDetails } = usePartnerData().profile;
-  const permission = useAppState((state) => state.notificationPermission);
+  const permission = useStoreState((state) => state.notificationPermission);
   const [updateProfile] = useTask(actions.updateProfile);
   const [setReminderEnabled] = useTask(async (isEnabled: boolean) => {
     await actions.updateProfile({ notifyEnabled: isEnabled });

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { ListRow, ListSection } from '@components/ui';
 import { CreditCardIcon, CrownIcon, RotateCcwIcon } from '@components/ui/icons';
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { useDependencies } from '@context/DependenciesContext';
 import { useTheme } from '@context/ThemeContext';
 import { useRestorePurchases } from '@hooks/useRestorePurchases';
@@ -15,7 +15,7 @@ export function SubscriptionSection(): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const { billing, links } = useDependencies();
-  const isPremium = useAppState(selectIsPremium);
+  const isPremium = useStoreState(selectIsPremium);
   const [restorePurchases, isRestoring] = useRestorePurchases();
   const [openSubscriptions] = useTask(
     () => links.openUrl(billing.manageSubscriptionUrl),

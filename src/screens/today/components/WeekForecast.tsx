@@ -43,6 +43,7 @@ export function WeekForecast(): ReactElement {
       >
         <View
           role="img"
+          collapsable={false}
           aria-label={[t('today.weekAhead'), ...zoneChangeLabels].join('. ')}
           style={styles.week}
         >

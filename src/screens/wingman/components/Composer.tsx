@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, DiscardDialog, IconButton, InlineError, Text, TextInput } from '@components/ui';
 import { ArrowUpIcon, CrownIcon } from '@components/ui/icons';
-import { useActions, useAppState } from '@context/AppStoreContext';
+import { useActions, useStoreState } from '@context/AppStoreContext';
 import { useSheet } from '@context/SheetContext';
 import { MAX_MESSAGE_LENGTH } from '@domain/limits';
 import { normalizeText } from '@domain/text';
@@ -28,8 +28,10 @@ export function Composer({ threadId, initialDraft, isFirstMessage }: ComposerPro
   const navigation = useNavigation();
   const { sendMessage } = useActions();
   const { openSheet } = useSheet();
-  const isPremium = useAppState(selectIsPremium);
-  const isAwaitingReply = useAppState((state) => state.inFlightMessageIds[threadId] !== undefined);
+  const isPremium = useStoreState(selectIsPremium);
+  const isAwaitingReply = useStoreState(
+    (state) => state.inFlightMessageIds[threadId] !== undefined,
+  );
   const [draft, setDraft] = useState(initialDraft);
   const { length } = normalizeText(draft);
   const isTooLong = length > MAX_MESSAGE_LENGTH;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, TextButton } from '@components/ui';
 import { CircleAlertIcon, WifiOffIcon } from '@components/ui/icons';
-import { useActions, useAppState } from '@context/AppStoreContext';
+import { useActions, useStoreState } from '@context/AppStoreContext';
 import { useSheet } from '@context/SheetContext';
 import { useTheme } from '@context/ThemeContext';
 import type { ChatMessage, FailureCause } from '@domain/chat';
@@ -27,7 +27,7 @@ export function FailureNotice({ message, cause }: FailureNoticeProps): ReactElem
   const navigation = useNavigation();
   const actions = useActions();
   const { openSheet } = useSheet();
-  const isPremium = useAppState(selectIsPremium);
+  const isPremium = useStoreState(selectIsPremium);
   const [restorePurchases, isRestoring] = useRestorePurchases();
   const [retryMessage] = useTask(async () => {
     if ((await actions.retryMessage(message)) === 'storageFull') {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '@components/ui';
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { useTheme } from '@context/ThemeContext';
 import { type ChatMessage, getFailureCause, getMessageText } from '@domain/chat';
 import { useChangeAnnouncement } from '@hooks/useChangeAnnouncement';
@@ -43,7 +43,7 @@ function TypingIndicator(): ReactElement {
 export function MessageList({ threadId, messages }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
-  const inFlightId = useAppState((state) => state.inFlightMessageIds[threadId]);
+  const inFlightId = useStoreState((state) => state.inFlightMessageIds[threadId]);
   const lastMessage = messages.at(-1);
   const isAwaitingReply = inFlightId !== undefined && lastMessage?.id === inFlightId;
   useChangeAnnouncement(lastMessage ? getAnnouncement(lastMessage, isAwaitingReply, t) : null);

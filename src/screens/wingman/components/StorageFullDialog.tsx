@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@components/ui';
 import { HardDriveIcon } from '@components/ui/icons';
-import { useActions, useAppState } from '@context/AppStoreContext';
+import { useActions, useStoreState } from '@context/AppStoreContext';
 import { getOldestThreadIds } from '@domain/chat';
 
 export function StorageFullDialog({ openThreadId }: { openThreadId: string }): ReactElement {
   const { t } = useTranslation();
   const { deleteThreads } = useActions();
-  const { chatThreads, chatMessages } = useAppState((state) => state.tables);
+  const { chatThreads, chatMessages } = useStoreState((state) => state.tables);
   const threadIds = getOldestThreadIds(chatThreads, chatMessages, openThreadId);
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, CardList, ListRow } from '@components/ui';
 import { CrownIcon, MessageCircleIcon } from '@components/ui/icons';
-import { useAppState } from '@context/AppStoreContext';
+import { useStoreState } from '@context/AppStoreContext';
 import { useTheme } from '@context/ThemeContext';
 import { toCalendarDate, toClockTime } from '@domain/calendarDate';
 import { useDateFormatter } from '@hooks/useDateFormatter';
@@ -17,8 +17,8 @@ export function ThreadList({ title }: { title: ReactNode }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const { formatShortDate, formatTime } = useDateFormatter();
-  const threads = useAppState((state) => state.tables.chatThreads);
-  const isPremium = useAppState(selectIsPremium);
+  const threads = useStoreState((state) => state.tables.chatThreads);
+  const isPremium = useStoreState(selectIsPremium);
 
   function formatInstant(instant: Date): string {
     const date = toCalendarDate(instant);

@@ -22,7 +22,9 @@ export function UserMessage({ message, failureCause }: UserMessageProps): ReactE
           {message.body}
         </Text>
       </View>
-      {failureCause !== null && <FailureNotice message={message} cause={failureCause} />}
+      {failureCause !== null && (
+        <FailureNotice key={message.id} message={message} cause={failureCause} />
+      )}
     </View>
   );
 }

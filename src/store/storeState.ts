@@ -20,7 +20,7 @@ interface DeviceState {
   firstDayOfWeek: number;
 }
 
-export interface AppState extends DeviceState {
+export interface StoreState extends DeviceState {
   /** The persisted part of the state. Only `Database` changes it. */
   tables: Tables;
   loadStatus: Record<TableGroup, LoadStatus>;
@@ -34,7 +34,7 @@ export interface AppState extends DeviceState {
   isOwnerAuthenticated: boolean;
 }
 
-export type AppStateStore = StoreApi<AppState>;
+export type StateStore = StoreApi<StoreState>;
 
 export function readDeviceState({ clock, deviceLocale }: Services): DeviceState {
   const now = clock.getNow();
@@ -47,8 +47,8 @@ export function readDeviceState({ clock, deviceLocale }: Services): DeviceState 
   };
 }
 
-export function createAppStateStore(services: Services): AppStateStore {
-  return createStore<AppState>(() => ({
+export function createStateStore(services: Services): StateStore {
+  return createStore<StoreState>(() => ({
     ...readDeviceState(services),
     tables: EMPTY_TABLES,
     loadStatus: { core: 'loading', chat: 'loading' },

@@ -1,11 +1,11 @@
 import type { Services } from '@services/Dependencies';
 
-import type { AppStateStore } from './appState';
+import type { StateStore } from './storeState';
 import type { Database } from './persistence/Database';
 
 /** What actions and subscribers work with. */
-export interface StoreContext {
+export interface StoreDependencies {
   services: Services;
-  store: AppStateStore;
+  store: StateStore;
   database: Database;
 }
