@@ -2,6 +2,7 @@ import moment, { type Locale } from 'moment';
 
 import { type Language, LOCALES } from '@i18n/languages';
 
+import { DAY_WORD_PATTERNS } from './dayWords';
 import {
   escapePattern,
   type FoldedText,
@@ -26,18 +27,16 @@ const NUMBER_START = '(?<![\\d$€£]|\\d[.:/])';
 const NUMBER_END = '(?![.:/]\\d)';
 
 const ORDINAL_SUFFIX = '(?:st|nd|rd|th|er|eme|ro|ten|\\.?[o°])';
-const ENGLISH_ORDINAL_WORD = joinAlternatives([
-  '(?:twenty[ -]?|thirty[ -]?)?(?:first|second|third|(?:four|fif|six|seven|eigh|nin)th)',
-  '(?:ten|eleven|twelf|(?:thir|four|fif|six|seven|eigh|nine)teen|twentie|thirtie)th',
-]);
-/** Outside English, the first is the only day that is commonly written as a word. */
-const FIRST_DAY_WORD = '(?:primero|primeiro|premier|primo|erste[nr]?)';
+const ENGLISH_ORDINAL_WORD = joinAlternatives(DAY_WORD_PATTERNS.en);
 
 const CONNECTOR = "(?:(?:of|del?|di)\\s+|d')";
 const RANGE_WORD = '(?:to|till|until|through|and|or|bis|und|oder|al?|au|ate|et?|y|ou?|hasta)';
 const RANGE_SEPARATOR = `(?:\\s*[-&/]\\s*|\\s+${RANGE_WORD}\\s+(?:(?:the|el|le|il|zum|dem)\\s+)?)`;
 /** These words make a date of a number pair that could also be a decimal or "24/7". */
-const DATE_PREPOSITION = '\\b(?:on|am|vom|seit|dem|den|zum|el|del|le|du|il|dal|dia|em) ';
+const DATE_PREPOSITION =
+  '\\b(?:on|since|until|due|started|desde|depuis|am|vom|seit|dem|den|zum|el|del|le|du|il|dal|dia|em) ';
+const TIME_PREPOSITION = '(?:at|um|gegen|alle|las|as|a)';
+const PERIOD_WORD = '(?:periode?|regla|regles|mestruazioni|menstruacao)';
 
 const UNITS = [
   '% € $ £ euro euros dollars h uhr hour hora heure stunde min mins hrs semanas',
@@ -51,13 +50,15 @@ const MODAL_MAY = joinAlternatives([
   '\\. may (?:i|we)\\b',
 ]);
 
-const PAIN_WORD = '(?:pain|cramps|dolore?|douleur|dor|schmerzen)';
+const PAIN_WORD = '(?:pain|cramps|hurts|rate[sd]|dolore?|douleur|dor|schmerzen)';
+const SCORE_FILLER_WORD = '(?:is|was|are|were|it|an?|at|like|about|es|est|e|sind|bei)';
 const SLASH_IDIOM = joinAlternatives([
   '24/7',
   '[13]/[24] (?:of )?an hour',
   '1/2 ora',
   // The assistant needs a pain score to recommend a doctor.
-  `(?<=\\b${PAIN_WORD} (?:(?:is|was|are|were) (?:an? )?)?)\\d\\d?/10`,
+  `(?<=\\b${PAIN_WORD} (?:${SCORE_FILLER_WORD} ){0,3})(?:10|\\d)/10`,
+  `(?:10|\\d)/10 ${PAIN_WORD}\\b`,
 ]);
 
 /** Regional spellings that moment's locales omit. */
@@ -90,7 +91,7 @@ function getDurationUnits(locale: Locale): string[] {
   );
 }
 
-function buildNamedDatePatterns(locales: Locale[], noUnit: string): string[] {
+function buildNamedDatePatterns(locales: Locale[], dayWords: string[], noUnit: string): string[] {
   const abbreviation = joinTerms(['Sept', ...locales.flatMap(getMonthAbbreviations)]);
   const fullName = joinTerms([...MONTH_NAME_VARIANTS, ...locales.flatMap(getMonthNames)]);
   const month = `(?:${fullName}|${abbreviation})${WORD_BOUNDARY}`;
@@ -102,14 +103,15 @@ function buildNamedDatePatterns(locales: Locale[], noUnit: string): string[] {
   const daysBeforeMonth = joinAlternatives([
     `${NUMBER_START}(?:${day}\\.?${RANGE_SEPARATOR}){0,3}${day}(?!${MODAL_MAY})[./-]?\\s*${CONNECTOR}?`,
     `\\b${ENGLISH_ORDINAL_WORD}\\s+of\\s+`,
-    `\\b${FIRST_DAY_WORD}\\s+${CONNECTOR}?`,
+    ...dayWords.map((dayWord) => `\\b(?:${dayWord})\\s+${CONNECTOR}?(?=${fullName})`),
   ]);
   // "In January 3 days early" is a quantity. An ordinal suffix or "on January 3" makes it a date.
   const noQuantity = joinAlternatives([noUnit, '(?<!\\d)', '(?<=\\bon [a-z.]+ \\d\\d?)']);
   const daysAfterMonth = joinAlternatives([
     `${day}(?:${RANGE_SEPARATOR}${day}){0,3}(?![.:]\\d|${SPACED_LETTER})${noQuantity}`,
-    // A following word makes it an ordinary phrase: "you may first ask".
+    // After "may", a following word makes it an ordinary phrase: "you may first ask".
     `${ENGLISH_ORDINAL_WORD}(?! ?[a-z])`,
+    `(?<!(?<!\\bon )may )${ENGLISH_ORDINAL_WORD}\\b`,
   ]);
   return [
     `${NUMBER_START}${DAY}[/-]${month}[/-]${YEAR}`,
@@ -132,7 +134,9 @@ function buildNumericDatePatterns(locales: Locale[], noUnit: string): string[] {
   });
   const withoutYear = [
     `(?!${SLASH_IDIOM})${buildDayAndMonthPattern('/')}`,
-    `(?<=${DATE_PREPOSITION})${buildDayAndMonthPattern('[./]')}`,
+    `(?<=${DATE_PREPOSITION})${buildDayAndMonthPattern('[./-]')}`,
+    // Unlike a time or a price, "19.12" in a sentence about her period is a date.
+    `(?<=\\b${PERIOD_WORD}\\b[^.!?]{0,20})(?<!\\b${TIME_PREPOSITION} )(?=\\d\\d\\.\\d\\d)${buildDayAndMonthPattern('\\.')}`,
     // Zero padding distinguishes "03-01" from the range "2-3".
     `(?<!\\d-)(?=0\\d-\\d\\d|\\d\\d-0)${buildDayAndMonthPattern('-')}(?!-\\d)`,
   ];
@@ -146,6 +150,7 @@ function buildNumericDatePatterns(locales: Locale[], noUnit: string): string[] {
   return [
     `(?<!\\d)${FULL_YEAR}[./-]${MONTH_NUMBER}[./-]${DAY}`,
     `${start}${joinAlternatives(withYear)}`,
+    `${NUMBER_START}${buildDayAndMonthPattern(' ')} ${FULL_YEAR}`,
     `${start}${joinAlternatives(withoutYear)}${NUMBER_END}${noUnit}`,
   ];
 }
@@ -156,11 +161,13 @@ export function createDateFinder(language: Language): (foldedText: FoldedText) =
     moment.localeData(momentLocale),
   );
   const noUnit = `(?! ?${joinTerms([...UNITS, ...locales.flatMap(getDurationUnits)])}(?![a-z\\d]))`;
+  // English day words have their own patterns, which apply in every language.
+  const dayWords = language === 'en' ? [] : (DAY_WORD_PATTERNS[language] ?? []);
   const pattern = new RegExp(
     joinAlternatives([
       // A reply can repeat the placeholder, which the name Date must not alter.
       escapePattern(DATE_PLACEHOLDER),
-      ...buildNamedDatePatterns(locales, noUnit),
+      ...buildNamedDatePatterns(locales, dayWords, noUnit),
       ...buildNumericDatePatterns(locales, noUnit),
     ]),
     'gu',
