@@ -2,14 +2,13 @@ import * as z from 'zod';
 
 import { LANGUAGES } from '@i18n/languages';
 
+import { EXCLUSION_RADIUS_DAYS, selectAlternativeTip } from './alternativeTip';
 import { addDays, type CalendarDate, calendarDateSchema } from './calendarDate';
 import { getCycleStatus } from './cycle';
 import {
-  EXCLUSION_RADIUS_DAYS,
   findLocalTip,
   type LocalTip,
   renderLocalTip,
-  selectAlternativeTip,
   selectLocalTip,
   type TipContext,
 } from './tipSelection';

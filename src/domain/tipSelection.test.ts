@@ -7,15 +7,10 @@ import {
   createTipContext,
   VALID_LENGTHS,
 } from '../../test/fixtures/cycles';
+import { selectAlternativeTip } from './alternativeTip';
 import { addDays } from './calendarDate';
 import { FAVOURITE_CATEGORIES } from './favourite';
-import {
-  countCycles,
-  renderLocalTip,
-  selectAlternativeTip,
-  selectLocalTip,
-  selectZoneSuggestion,
-} from './tipSelection';
+import { countCycles, renderLocalTip, selectLocalTip, selectZoneSuggestion } from './tipSelection';
 import { ZONES } from './zone';
 
 const FIRST_DATE = '2026-06-01';

@@ -13,6 +13,34 @@ it('keeps the tip of the day when a favourite is added', async () => {
   expect(app.getTodayTip()).toEqual(expectedTip);
 });
 
+it('offers a different alternative on each day of a cycle', async () => {
+  const app = await startStore({ now: '2026-06-01T09:00Z' });
+  const texts = [];
+
+  while (texts.length < 28) {
+    await app.actions.chooseAnotherLocalTip();
+    texts.push(app.getTodayTip().text);
+    app.phone.clock.advanceTime(24 * 60 * 60 * 1000);
+    await flushTasks();
+  }
+
+  expect(new Set(texts).size).toBe(28);
+});
+
+it('shows a different tip on each morning after "Not yet"', async () => {
+  const app = await startStore({ now: '2026-06-29T09:00Z' });
+  const texts = [];
+
+  while (texts.length < 7) {
+    texts.push(app.getTodayTip().text);
+    await app.actions.confirmOverdue();
+    app.phone.clock.advanceTime(24 * 60 * 60 * 1000);
+    await flushTasks();
+  }
+
+  expect(new Set(texts).size).toBe(7);
+});
+
 describe.each([1, 2, 3, 4])('a start that is logged %i days after the estimate', (delayDays) => {
   /** Opens the app on each of the next `dayCount` days, and returns their tips. */
   async function readNextTips(app, dayCount) {

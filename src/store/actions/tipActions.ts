@@ -1,12 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { selectAlternativeTip } from '@domain/alternativeTip';
 import {
   completedActionSchema,
   getActionKey,
   MAX_COMPLETED_ACTION_COUNT,
 } from '@domain/completedAction';
 import { createDailyTip, type DailyTip, resolveDailyTip, upsertDailyTip } from '@domain/dailyTip';
-import { selectAlternativeTip } from '@domain/tipSelection';
 
 import { getDailyTip, getPartnerData } from '../selectors';
 import type { StoreDependencies } from '../StoreDependencies';
@@ -17,6 +17,8 @@ export interface TipActions {
   chooseAnotherLocalTip(): Promise<void>;
   setTipDone(tip: DailyTip, isDone: boolean): Promise<void>;
 }
+
+const RECENT_TIP_COUNT = 30;
 
 export function createTipActions({ store, database }: StoreDependencies): TipActions {
   return {
@@ -40,7 +42,11 @@ export function createTipActions({ store, database }: StoreDependencies): TipAct
         }
         const { today } = store.getState();
         const { templateId, isAiRequested } = resolveDailyTip(partnerData, tables.dailyTips, today);
-        const localTip = selectAlternativeTip(partnerData, today, templateId);
+        const recentTemplateIds = tables.dailyTips
+          .filter(({ date }) => date < today)
+          .slice(-RECENT_TIP_COUNT)
+          .map((row) => row.templateId);
+        const localTip = selectAlternativeTip(partnerData, today, templateId, recentTemplateIds);
         const tip = {
           ...createDailyTip(partnerData, today, localTip),
           isChosen: true,
