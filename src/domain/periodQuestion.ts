@@ -7,9 +7,21 @@ export type PeriodQuestion =
   | { kind: 'unanswered'; daysSinceExpected: number; canConfirmOverdue: boolean }
   | { kind: 'overdue'; daysSinceExpected: number };
 
+function getDaysSinceFirstEstimate(cycle: Cycle, today: CalendarDate): number {
+  return getDaysBetween(cycle.anchorDate, today) - cycle.cycleLength;
+}
+
+/** Returns true if the user can answer "Not yet" on `today`. */
+export function canConfirmOverdue(cycle: Cycle, today: CalendarDate): boolean {
+  return (
+    getCycleStatus(cycle, today).estimatedStartCount === 1 &&
+    getDaysSinceFirstEstimate(cycle, today) < MAX_OVERDUE_DAY_COUNT
+  );
+}
+
 export function getPeriodQuestion(cycle: Cycle, today: CalendarDate): PeriodQuestion | null {
   const status = getCycleStatus(cycle, today);
-  const daysSinceFirstEstimate = getDaysBetween(cycle.anchorDate, today) - cycle.cycleLength;
+  const daysSinceFirstEstimate = getDaysSinceFirstEstimate(cycle, today);
 
   if (status.isOverdue) {
     return { kind: 'overdue', daysSinceExpected: daysSinceFirstEstimate };
@@ -17,12 +29,10 @@ export function getPeriodQuestion(cycle: Cycle, today: CalendarDate): PeriodQues
   if (status.zone !== 'period' || status.estimatedStartCount === 0) {
     return null;
   }
-  const canConfirmOverdue =
-    status.estimatedStartCount === 1 && daysSinceFirstEstimate < MAX_OVERDUE_DAY_COUNT;
   return {
     kind: 'unanswered',
     daysSinceExpected:
       status.estimatedStartCount === 1 ? daysSinceFirstEstimate : status.cycleDay - 1,
-    canConfirmOverdue,
+    canConfirmOverdue: canConfirmOverdue(cycle, today),
   };
 }

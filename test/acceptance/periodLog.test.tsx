@@ -17,6 +17,28 @@ function getStoredDates(phone) {
     .sort();
 }
 
+describe('"This isn’t right"', () => {
+  it('lets a late period be reported after the estimated Period zone', async () => {
+    await renderApp({ now: '2026-07-05T09:00' });
+    await pressButton('This isn’t right');
+
+    await pressButton('It hasn’t started yet');
+
+    expect(screen.getByLabelText('Day 35')).toBeOnTheScreen();
+  });
+
+  it('offers to undo a correction', async () => {
+    await renderApp({ now: '2026-06-08T09:00' });
+    await pressButton('This isn’t right');
+    await selectOption('Today');
+    await pressButton('Save');
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Day 8 of 28')).toBeOnTheScreen();
+  });
+});
+
 describe('Log period', () => {
   it('recalculates Today from a start logged as Yesterday', async () => {
     await renderLogPeriod({ now: '2026-06-27T09:00' });

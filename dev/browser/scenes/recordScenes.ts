@@ -19,7 +19,7 @@ async function editFavourite(driver: SceneDriver): Promise<void> {
 }
 
 async function openEntryOptions({ page, pressControls }: SceneDriver): Promise<void> {
-  await pressControls('today.notRight');
+  await pressControls('periodLog.title');
   await page.getByRole('button', { name: '19' }).first().click();
 }
 
@@ -52,16 +52,21 @@ export const RECORD_SCENES: Scene[] = [
   {
     name: 'log-period',
     startDates: HISTORY_DATES,
-    runSteps: ({ pressControls }) => pressControls('today.notRight'),
+    runSteps: ({ pressControls }) => pressControls('periodLog.title'),
   },
   {
     name: 'log-period-missed-entry',
     startDates: ['2026-09-26', '2026-10-24', '2026-12-19'],
-    runSteps: ({ pressControls }) => pressControls('today.notRight', 'common.yesterday'),
+    runSteps: ({ pressControls }) => pressControls('periodLog.title', 'common.yesterday'),
   },
   {
     name: 'log-period-correction',
     startDates: ['2027-01-05'],
+    runSteps: ({ pressControls }) => pressControls('periodLog.title'),
+  },
+  {
+    name: 'log-period-late',
+    startDates: ['2026-12-05'],
     runSteps: ({ pressControls }) => pressControls('today.notRight'),
   },
   { name: 'log-period-options', startDates: HISTORY_DATES.slice(-2), runSteps: openEntryOptions },

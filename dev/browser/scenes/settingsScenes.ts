@@ -13,7 +13,7 @@ function createSettingsScene(name: string, ...keys: ParseKeys[]): Scene {
 
 function createPaywallScene(name: string, outcome: string, ...keys: ParseKeys[]): Scene {
   return {
-    ...createSettingsScene(name, 'settings.goPremiumBody', ...keys),
+    ...createSettingsScene(name, 'settings.goPremium', ...keys),
     standInStates: { billing: { outcome } },
   };
 }
@@ -30,7 +30,7 @@ function createStalledScene(
       await page.evaluate((stalledMethod) => {
         window.fakes.billing[stalledMethod] = () => new Promise<never>(() => undefined);
       }, method);
-      await pressControls('tab.settings', 'settings.goPremiumBody', ...keys);
+      await pressControls('tab.settings', 'settings.goPremium', ...keys);
     },
   };
 }
@@ -77,7 +77,7 @@ export const SETTINGS_SCENES: Scene[] = [
   {
     name: 'paywall-failed',
     async runSteps({ page, pressControls }) {
-      await pressControls('tab.settings', 'settings.goPremiumBody');
+      await pressControls('tab.settings', 'settings.goPremium');
       await page.getByText('19.99').waitFor();
       await page.evaluate(() => window.fakes.billing.state.setState({ outcome: 'error' }));
       await pressControls('paywall.subscribe');

@@ -13,13 +13,16 @@ interface ScreenTitleProps {
   children?: ReactNode;
 }
 
+/** A longer title uses a smaller size, so that it stays on one line beside two buttons. */
+const MAX_LARGE_TITLE_LENGTH = 17;
+
 /** The large title of a tab. */
 export function ScreenTitle({ title, overline, children }: ScreenTitleProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
         {overline !== undefined && <Text variant="secondary">{overline}</Text>}
-        <Text variant="title" role="heading">
+        <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
           {title}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import type { SnackbarMessage } from '@context/SnackbarContext';
 import { useTheme } from '@context/ThemeContext';
@@ -21,7 +21,12 @@ export function Snackbar({ message: { text, action }, onDismiss }: SnackbarProps
 
   return (
     <FadeInView>
-      <View style={[styles.snackbar, { backgroundColor: theme.text }]}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={[styles.snackbar, { backgroundColor: theme.text }]}
+      >
         <Text variant="secondary" role="alert" color={theme.background} style={styles.text}>
           {text}
         </Text>
@@ -35,7 +40,7 @@ export function Snackbar({ message: { text, action }, onDismiss }: SnackbarProps
             }}
           />
         )}
-      </View>
+      </Pressable>
     </FadeInView>
   );
 }

@@ -7,7 +7,7 @@ import { SPACING } from '@theme/layout';
 
 import { Snackbar } from './Snackbar';
 
-const DURATION_MS = 5000;
+const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10_000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 76;
@@ -30,12 +30,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
       {children}
       <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
         {message && (
-          <View
-            style={[
-              !message.action && styles.passThrough,
-              { marginBottom: insets.bottom + BOTTOM_OFFSET },
-            ]}
-          >
+          <View style={{ marginBottom: insets.bottom + BOTTOM_OFFSET }}>
             <Snackbar message={message} onDismiss={() => setMessage(null)} />
           </View>
         )}
@@ -46,5 +41,4 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
 
 const styles = StyleSheet.create({
   layer: { justifyContent: 'flex-end', paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
-  passThrough: { pointerEvents: 'none' },
 });

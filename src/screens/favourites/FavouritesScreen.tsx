@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, CardList, ListRow, NavigationBar, Screen, Text } from '@components/ui';
@@ -6,7 +7,7 @@ import { LightbulbIcon, PencilIcon, PlusIcon } from '@components/ui/icons';
 import { usePartnerData } from '@context/PartnerDataContext';
 import { useSheet } from '@context/SheetContext';
 import { useTheme } from '@context/ThemeContext';
-import { PRESET_CATEGORIES } from '@domain/favourite';
+import { type Favourite, PRESET_CATEGORIES } from '@domain/favourite';
 
 import { CATEGORY_ICONS } from './categoryIcons';
 import { CategoryHeading } from './components/CategoryHeading';
@@ -20,6 +21,16 @@ export function FavouritesScreen(): ReactElement {
   const { favourites, profile } = usePartnerData();
   const name = profile.partnerName;
   const customFavourites = favourites.filter(({ presetId }) => presetId === null).reverse();
+  const listRef = useRef<FlashListRef<Favourite>>(null);
+  const previousCount = useRef(customFavourites.length);
+
+  // A new favourite is the first row below the presets, which is usually off the screen.
+  useEffect(() => {
+    if (customFavourites.length > previousCount.current) {
+      listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
+    }
+    previousCount.current = customFavourites.length;
+  }, [customFavourites.length]);
 
   const header = (
     <>
@@ -50,6 +61,7 @@ export function FavouritesScreen(): ReactElement {
       }
     >
       <CardList
+        ref={listRef}
         items={customFavourites}
         header={header}
         getKey={({ id }) => id}

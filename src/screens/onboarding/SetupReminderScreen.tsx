@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, ListSection, SwitchRow } from '@components/ui';
+import { Button, ListRow, ListSection, SwitchRow, Text } from '@components/ui';
 import { BellIcon, EyeOffIcon } from '@components/ui/icons';
 import { useActions } from '@context/AppStoreContext';
 import { useDateFormatter } from '@hooks/useDateFormatter';
 import { usePickers } from '@hooks/usePickers';
 import { useTask } from '@hooks/useTask';
+import { LIMITED_FONT_SCALE } from '@theme/typography';
 
 import { ConsentCard } from './components/ConsentCard';
 import { SetupStep } from './components/SetupStep';
@@ -32,12 +33,19 @@ export function SetupReminderScreen(): ReactElement {
       step={3}
       title={t('setup.finishTitle')}
       footer={
-        <Button
-          label={t('setup.finish')}
-          isDisabled={aiConsent === null}
-          isBusy={isFinishing}
-          onPress={finishSetup}
-        />
+        <>
+          {aiConsent === null && (
+            <Text variant="caption" maxFontSizeMultiplier={LIMITED_FONT_SCALE} isCentered>
+              {t('consent.required')}
+            </Text>
+          )}
+          <Button
+            label={t('setup.finish')}
+            isDisabled={aiConsent === null}
+            isBusy={isFinishing}
+            onPress={finishSetup}
+          />
+        </>
       }
     >
       <ListSection>

@@ -15,7 +15,7 @@ import {
 import { useActions, useStoreState } from '@context/AppStoreContext';
 import { useSnackbar } from '@context/SnackbarContext';
 import type { CalendarDate } from '@domain/calendarDate';
-import { getAnchorDate, type PeriodStart } from '@domain/periodStart';
+import { findNearbyStart, getAnchorDate, type PeriodStart } from '@domain/periodStart';
 import { useDateFormatter } from '@hooks/useDateFormatter';
 import { useTask } from '@hooks/useTask';
 import { useToday } from '@hooks/useToday';
@@ -23,6 +23,7 @@ import type { MainScreenProps } from '@navigation/routes';
 
 import { DraftSummary } from './components/DraftSummary';
 import { HistoryRow } from './components/HistoryRow';
+import { NotStartedButton } from './components/NotStartedButton';
 import { StartDateChips } from './components/StartDateChips';
 import { applyDraft, getDraftNotice, isErrorNotice, type PeriodDraft } from './periodDraft';
 
@@ -58,13 +59,21 @@ export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPerio
     listRef.current?.scrollToTop({ animated: true });
   }, []);
 
+  const [undoMove] = useTask(movePeriodStart);
   const [saveDraft, isSaving] = useTask(async (savedDraft: PeriodDraft) => {
+    const replacedStart = editedStart ?? findNearbyStart(periodStarts, savedDraft.date);
     const anchorDate = getAnchorDate(applyDraft(savedDraft, periodStarts));
     await (editedStart
       ? movePeriodStart(editedStart.id, savedDraft.date)
       : logPeriodStart(savedDraft.date));
     clearDraft();
-    showSnackbar({ text: t('periodLog.saved') });
+    showSnackbar({
+      text: t('periodLog.saved'),
+      action: replacedStart && {
+        label: t('common.undo'),
+        onPress: () => undoMove(replacedStart.id, replacedStart.startDate),
+      },
+    });
     // After a change to the history the screen stays open, so that the change is visible.
     if (editedStart === null && savedDraft.date === anchorDate) {
       navigation.goBack();
@@ -80,7 +89,11 @@ export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPerio
       </Text>
       <StartDateChips date={date} onPick={setDate} />
       {draft && <DraftSummary draft={draft} notice={notice} />}
-      {editedStart && <TextButton label={t('common.cancel')} onPress={clearDraft} />}
+      {editedStart ? (
+        <TextButton label={t('common.cancel')} onPress={clearDraft} />
+      ) : (
+        <NotStartedButton />
+      )}
       <CycleLengthSuggestion />
       <SectionTitle>{t('periodLog.history')}</SectionTitle>
     </>

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,12 +31,20 @@ export function ThreadScreen({ navigation, route }: MainScreenProps<'Thread'>): 
     [allMessages, threadId],
   );
 
+  // The composer unmounts first, so a draft in a deleted chat causes no second question.
+  const [isDeleted, setIsDeleted] = useState(false);
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+
   function openOptions(): void {
     openSheet(
       <ThreadOptionsSheet
         thread={thread}
         onOpenHelp={() => navigation.navigate('Help')}
-        onDeleted={navigation.goBack}
+        onDeleted={() => setIsDeleted(true)}
       />,
     );
   }
@@ -58,11 +66,13 @@ export function ThreadScreen({ navigation, route }: MainScreenProps<'Thread'>): 
         </>
       }
       footer={
-        <Composer
-          threadId={threadId}
-          initialDraft={initialDraft}
-          isFirstMessage={messages.length === 0}
-        />
+        !isDeleted && (
+          <Composer
+            threadId={threadId}
+            initialDraft={initialDraft}
+            isFirstMessage={messages.length === 0}
+          />
+        )
       }
     >
       {messages.length > 0 ? (

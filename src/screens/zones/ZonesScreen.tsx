@@ -42,8 +42,8 @@ export function ZonesScreen({
       </FadeInView>
       <EstimateNotice />
       <View onLayout={({ nativeEvent }) => setCalendarOffset(nativeEvent.layout.y)}>
-        {/* The key resets the month and the selection when the date changes. */}
-        <ZoneCalendar key={today} />
+        {/* The key selects today again on a new date, and after a tap on the week ahead. */}
+        <ZoneCalendar key={`${today}/${shouldScrollToCalendar}`} />
       </View>
     </Screen>
   );

@@ -5,11 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Text, Touchable } from '@components/ui';
 import { ChevronRightIcon, CrownIcon } from '@components/ui/icons';
+import { useStoreState } from '@context/AppStoreContext';
+import { selectHasAiConsent } from '@store/selectors';
 import { ON_PREMIUM_GRADIENT, PREMIUM_GRADIENT } from '@theme/colors';
 
 export function GoPremiumCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasAiConsent = useStoreState(selectHasAiConsent);
   return (
     <Touchable onPress={() => navigation.navigate('Paywall')}>
       <Card gradient={PREMIUM_GRADIENT} style={styles.card}>
@@ -19,7 +22,7 @@ export function GoPremiumCard(): ReactElement {
             {t('settings.goPremium')}
           </Text>
           <Text variant="caption" color={ON_PREMIUM_GRADIENT}>
-            {t('settings.goPremiumBody')}
+            {hasAiConsent ? t('settings.goPremiumBody') : t('paywall.widgetsBody')}
           </Text>
         </View>
         <ChevronRightIcon color={ON_PREMIUM_GRADIENT} size={20} />

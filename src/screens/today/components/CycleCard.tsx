@@ -46,7 +46,10 @@ export const CycleCard = memo(function MemoizedCycleCard(): ReactElement {
   const question = getPeriodQuestion(cycle, today);
   const countdownText = getCountdownText(status, question, t);
   const correctionLink = (
-    <TextButton label={t('today.notRight')} onPress={() => navigation.navigate('LogPeriod')} />
+    <TextButton
+      label={t('today.notRight')}
+      onPress={() => navigation.navigate('LogPeriod', { initialDate: null })}
+    />
   );
 
   if (question !== null) {

@@ -2,29 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, ConfirmDialog, Text, TextButton } from '@components/ui';
-import { CopyIcon, FlagIcon } from '@components/ui/icons';
+import { Card, ConfirmDialog, Text, TextButton } from '@components/ui';
+import { FlagIcon } from '@components/ui/icons';
 import { useActions } from '@context/AppStoreContext';
-import { useDependencies } from '@context/DependenciesContext';
 import { useSheet } from '@context/SheetContext';
 import { useSnackbar } from '@context/SnackbarContext';
 import { useTheme } from '@context/ThemeContext';
 import type { ChatMessage } from '@domain/chat';
 import { RADIUS, SPACING } from '@theme/layout';
 
+import { CopyButton } from './CopyButton';
+
 export function ReplyCard({ reply }: { reply: ChatMessage }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const { reportReply } = useActions();
-  const { clipboard } = useDependencies();
   const { openSheet } = useSheet();
   const showSnackbar = useSnackbar();
   const sayLine = reply.sayLine ?? '';
-
-  function copyLine(): void {
-    clipboard.setText(sayLine);
-    showSnackbar({ text: t('wingman.copied') });
-  }
 
   function confirmReport(): void {
     openSheet(
@@ -53,13 +48,7 @@ export function ReplyCard({ reply }: { reply: ChatMessage }): ReactElement {
         </Text>
         <Text variant="bodyStrong">{t('common.quoted', { text: sayLine })}</Text>
         <View style={styles.buttons}>
-          <Button
-            label={t('wingman.copy')}
-            icon={CopyIcon}
-            variant="outlined"
-            isCompact
-            onPress={copyLine}
-          />
+          <CopyButton text={sayLine} />
           <TextButton
             label={t('wingman.report')}
             color={theme.textSecondary}

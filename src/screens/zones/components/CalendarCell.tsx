@@ -43,7 +43,9 @@ export function CalendarCell({
   const tone = position
     ? theme.zone[position.zone]
     : { tint: theme.surface, text: theme.textCaption };
-  const ZoneIcon = position && isBandStart ? ZONE_ICONS[position.zone] : null;
+  // The icon would overlap a start marker or the selection, and both already identify the zone.
+  const hasIcon = isBandStart && !isSelected && periodStart === null;
+  const ZoneIcon = position && hasIcon ? ZONE_ICONS[position.zone] : null;
   const marker = isToday && periodStart !== 'logged' ? 'today' : periodStart;
   const dateLabel = formatDate(date, 'weekdayDayMonth');
   const labelParts = [dateLabel, describeCalendarDay(day, t)];
