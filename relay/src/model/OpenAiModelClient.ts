@@ -13,6 +13,7 @@ import {
 
 import type { ModelConfig } from '../config/modelConfig';
 import { RelayError } from '../RelayError';
+import { fetchBuffered } from './fetchBuffered';
 import type { ModelClient } from './ModelClient';
 import { parseCompletion } from './parseCompletion';
 import { CHAT_PROMPTS, TIP_PROMPTS } from './systemPrompts';
@@ -61,8 +62,7 @@ export class OpenAiModelClient implements ModelClient {
       maxRetries: 0,
       // Overrides OPENAI_LOG, whose debug level prints request bodies.
       logLevel: 'off',
-      // User text goes only to the configured host, and fetch need not copy the body for a resend.
-      fetchOptions: { redirect: 'error' },
+      fetch: fetchBuffered,
     });
   }
 
