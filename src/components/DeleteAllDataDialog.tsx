@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActions } from '@context/AppStoreContext';
-import { useSnackbar } from '@context/SnackbarContext';
 
 import { ConfirmDialog } from './ui/ConfirmDialog';
 import { TrashIcon } from './ui/icons';
@@ -10,14 +9,6 @@ import { TrashIcon } from './ui/icons';
 export function DeleteAllDataDialog(): ReactElement {
   const { t } = useTranslation();
   const { deleteAllData } = useActions();
-  const showSnackbar = useSnackbar();
-
-  function confirmDeletion(): Promise<void> {
-    // A snackbar can name a favourite or a date.
-    showSnackbar(null);
-    return deleteAllData();
-  }
-
   return (
     <ConfirmDialog
       icon={TrashIcon}
@@ -26,7 +17,7 @@ export function DeleteAllDataDialog(): ReactElement {
       confirmLabel={t('deleteData.action')}
       failureText={t('deleteData.failed')}
       isDestructive
-      onConfirm={confirmDeletion}
+      onConfirm={deleteAllData}
     />
   );
 }

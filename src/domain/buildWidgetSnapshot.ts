@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { addDays, toCalendarDate } from './calendarDate';
+import { toCalendarDate } from './calendarDate';
 import { type Cycle, getCyclePositions, getCycleStatus } from './cycle';
 import type { Entitlement } from './entitlement';
 import type { WidgetEntry, WidgetSnapshot } from './widgetSnapshot';
@@ -33,8 +33,8 @@ export function buildWidgetSnapshot({ cycle, entitlement, now, t }: SnapshotInpu
   const getCountdownLabel = memoizeText((count: number) => t('cycle.periodIn', { count }));
 
   const entries = getCyclePositions(cycle, today, ENTRY_COUNT).map(
-    ({ zone, cycleDay, daysToNext, isOverdue }, index): WidgetEntry => ({
-      date: addDays(today, index),
+    ({ date, zone, cycleDay, daysToNext, isOverdue }): WidgetEntry => ({
+      date,
       zone,
       cycleDay,
       zoneName: getZoneName(zone),

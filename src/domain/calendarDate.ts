@@ -6,6 +6,8 @@ export type CalendarDate = string;
 
 export const calendarDateSchema = z.iso.date();
 
+const DAY_MS = moment.duration(1, 'day').asMilliseconds();
+
 /** Arithmetic runs in UTC, where every day has 24 hours. Date.parse avoids moment's slow parser. */
 export function toMoment(date: CalendarDate): Moment {
   return moment.utc(Date.parse(date));
@@ -34,7 +36,13 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return fromMoment(toMoment(date).add(dayCount, 'days'));
 }
 
+export function getConsecutiveDates(firstDate: CalendarDate, dayCount: number): CalendarDate[] {
+  // One mutable moment steps through the days, so nothing is parsed or allocated per day.
+  const cursor = toMoment(firstDate).subtract(1, 'day');
+  return Array.from({ length: dayCount }, () => fromMoment(cursor.date(cursor.date() + 1)));
+}
+
 /** Returns `endDate` minus `startDate` in days. The result is negative if `endDate` is earlier. */
 export function getDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return toMoment(endDate).diff(toMoment(startDate), 'days');
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, getDaysBetween } from './calendarDate';
+import { addDays, type CalendarDate, getConsecutiveDates, getDaysBetween } from './calendarDate';
 import { type CycleLengths, MAX_OVERDUE_DAY_COUNT } from './cycleLengths';
 import { getZone, type Zone } from './zone';
 
@@ -74,10 +74,11 @@ export function getCyclePositions(
   cycle: Cycle,
   firstDate: CalendarDate,
   dayCount: number,
-): CyclePosition[] {
+): (CyclePosition & { date: CalendarDate })[] {
   const elapsedDays = getDaysBetween(cycle.anchorDate, firstDate);
   const anchorCycleDayCount = getAnchorCycleDayCount(cycle);
-  return Array.from({ length: dayCount }, (_, index) =>
-    getPosition(cycle, anchorCycleDayCount, elapsedDays + index),
-  );
+  return getConsecutiveDates(firstDate, dayCount).map((date, index) => ({
+    date,
+    ...getPosition(cycle, anchorCycleDayCount, elapsedDays + index),
+  }));
 }

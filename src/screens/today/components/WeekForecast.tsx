@@ -7,9 +7,8 @@ import { Text, Touchable } from '@components/ui';
 import { ZONE_ICONS } from '@components/zoneIcons';
 import { usePartnerData } from '@context/PartnerDataContext';
 import { useTheme } from '@context/ThemeContext';
-import { addDays } from '@domain/calendarDate';
 import { DAYS_PER_WEEK } from '@domain/calendarMonth';
-import { getCycleStatus } from '@domain/cycle';
+import { getCyclePositions, getCycleStatus } from '@domain/cycle';
 import { useDateFormatter } from '@hooks/useDateFormatter';
 import { useToday } from '@hooks/useToday';
 import { RADIUS, SPACING } from '@theme/layout';
@@ -25,10 +24,7 @@ export function WeekForecast(): ReactElement {
   const { formatDate } = useDateFormatter();
   const { cycle } = usePartnerData();
 
-  const days = Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
-    const date = addDays(today, index);
-    return { date, zone: getCycleStatus(cycle, date).zone };
-  });
+  const days = getCyclePositions(cycle, today, DAYS_PER_WEEK);
   const zoneChangeLabels = days
     .filter(({ zone }, index) => zone !== days[index - 1]?.zone)
     .map(({ date, zone }) => `${formatDate(date, 'weekdayDayMonth')}: ${t(`zone.${zone}.name`)}`);
