@@ -40,6 +40,22 @@ export const RECORD_SCENES: Scene[] = [
       await pressControls('common.save');
     },
   },
+  {
+    name: 'favourite-added',
+    async runSteps({ pressControls, typeText }) {
+      await pressControls('favourites.title', 'favourites.add');
+      await typeText('Miso ramen');
+      await pressControls('common.save');
+    },
+  },
+  {
+    name: 'favourite-discard',
+    async runSteps({ pressControls, typeText }) {
+      await pressControls('favourites.title', 'favourites.add');
+      await typeText('Miso ramen');
+      await pressControls('common.close');
+    },
+  },
   { name: 'favourite-edit', tables, runSteps: editFavourite },
   {
     name: 'favourite-deleted',

@@ -54,7 +54,8 @@ export function CardList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  // The bottom padding lets the last row scroll clear of a snackbar.
+  content: { paddingBottom: 72, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
   row: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
   firstRow: {

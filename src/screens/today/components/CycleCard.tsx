@@ -18,6 +18,11 @@ import { DayDial } from './DayDial';
 import { PeriodQuestionPanel } from './PeriodQuestionPanel';
 import { WeekForecast } from './WeekForecast';
 
+/** The suggestion to get ready appears on this many days before the estimated period. */
+const PREPARATION_DAY_COUNT = 2;
+/** At font scale 1. Larger text moves below the compact dial. */
+const MIN_COMPACT_TEXT_WIDTH = 110;
+
 function getCountdownText(
   status: CycleStatus,
   question: PeriodQuestion | null,
@@ -38,7 +43,7 @@ export const CycleCard = memo(function MemoizedCycleCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const windowWidth = useWindowDimensions().width;
+  const { fontScale, width: windowWidth } = useWindowDimensions();
   const { formatDateRange } = useDateFormatter();
   const { cycle, startDates } = usePartnerData();
 
@@ -57,9 +62,9 @@ export const CycleCard = memo(function MemoizedCycleCard(): ReactElement {
       <Card isHero>
         <View style={styles.compactSummary}>
           <DayDial lengths={cycle} status={status} size={Math.min(152, windowWidth * 0.4)} />
-          <View style={styles.compactTexts}>
+          <View style={[styles.compactTexts, { flexBasis: MIN_COMPACT_TEXT_WIDTH * fontScale }]}>
             <ZoneBadge zone={status.zone} />
-            <Text variant="bodyStrong" style={styles.countdown}>
+            <Text variant="bodyStrong" style={styles.spacedText}>
               {countdownText}
             </Text>
             {correctionLink}
@@ -72,12 +77,15 @@ export const CycleCard = memo(function MemoizedCycleCard(): ReactElement {
   }
 
   const { startDate, endDate } = getLikelyStartRange(cycle, startDates, today);
+  const isPeriodNear = status.daysToNext <= PREPARATION_DAY_COUNT;
+  // The dial gives up the height of the extra line, so the estimate line stays on the screen.
+  const dialSize = isPeriodNear ? 138 : 164;
   return (
     <Card isHero style={styles.card}>
       <View style={styles.summary}>
-        <DayDial lengths={cycle} status={status} size={164} />
+        <DayDial lengths={cycle} status={status} size={dialSize} />
         <ZoneBadge zone={status.zone} />
-        <Text variant="bodyStrong" isCentered style={styles.countdown}>
+        <Text variant="bodyStrong" isCentered style={styles.spacedText}>
           {countdownText}
         </Text>
         <View style={styles.rangeLine}>
@@ -89,6 +97,11 @@ export const CycleCard = memo(function MemoizedCycleCard(): ReactElement {
       </View>
       <Divider />
       <WeekForecast />
+      {isPeriodNear && (
+        <Text variant="caption" isCentered style={styles.spacedText}>
+          {t('today.getReady')}
+        </Text>
+      )}
     </Card>
   );
 });
@@ -96,7 +109,7 @@ export const CycleCard = memo(function MemoizedCycleCard(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: SPACING.md, paddingTop: SPACING.sm },
   summary: { alignItems: 'center' },
-  countdown: { marginTop: SPACING.sm },
+  spacedText: { marginTop: SPACING.sm, maxWidth: '100%' },
   rangeLine: {
     alignItems: 'center',
     columnGap: SPACING.md,
@@ -106,6 +119,6 @@ const styles = StyleSheet.create({
     // The link's touch target is taller than its text, and can overlap the countdown.
     marginTop: -10,
   },
-  compactSummary: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
-  compactTexts: { alignItems: 'flex-start', flex: 1 },
+  compactSummary: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  compactTexts: { alignItems: 'flex-start', flexGrow: 1, flexShrink: 1 },
 });

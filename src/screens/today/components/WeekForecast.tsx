@@ -8,13 +8,10 @@ import { ZONE_ICONS } from '@components/zoneIcons';
 import { usePartnerData } from '@context/PartnerDataContext';
 import { useTheme } from '@context/ThemeContext';
 import { DAYS_PER_WEEK } from '@domain/calendarMonth';
-import { getCyclePositions, getCycleStatus } from '@domain/cycle';
+import { getCyclePositions } from '@domain/cycle';
 import { useDateFormatter } from '@hooks/useDateFormatter';
 import { useToday } from '@hooks/useToday';
 import { RADIUS, SPACING } from '@theme/layout';
-
-/** The suggestion to get ready appears on this many days before the estimated period. */
-const PREPARATION_DAY_COUNT = 2;
 
 export function WeekForecast(): ReactElement {
   const { t } = useTranslation();
@@ -30,53 +27,45 @@ export function WeekForecast(): ReactElement {
     .map(({ date, zone }) => `${formatDate(date, 'weekdayDayMonth')}: ${t(`zone.${zone}.name`)}`);
 
   return (
-    <View style={styles.container}>
-      <Touchable
-        accessibilityHint={t('today.weekAheadHint')}
-        onPress={() =>
-          navigation.navigate('Tabs', { screen: 'Zones', params: { shouldScrollToCalendar: true } })
-        }
+    <Touchable
+      accessibilityHint={t('today.weekAheadHint')}
+      onPress={() =>
+        navigation.navigate('Tabs', { screen: 'Zones', params: { shouldScrollToCalendar: true } })
+      }
+    >
+      <View
+        role="img"
+        collapsable={false}
+        aria-label={[t('today.weekAhead'), ...zoneChangeLabels].join('. ')}
+        style={styles.week}
       >
-        <View
-          role="img"
-          collapsable={false}
-          aria-label={[t('today.weekAhead'), ...zoneChangeLabels].join('. ')}
-          style={styles.week}
-        >
-          {days.map(({ date, zone }) => {
-            const ZoneIcon = ZONE_ICONS[zone];
-            const { fill, tint, text } = theme.zone[zone];
-            const isToday = date === today;
-            return (
-              <View key={date} style={styles.day}>
-                <Text variant={isToday ? 'captionStrong' : 'caption'} allowFontScaling={false}>
-                  {isToday ? t('today.weekToday') : formatDate(date, 'weekday')}
-                </Text>
-                <View
-                  style={[
-                    styles.circle,
-                    { backgroundColor: tint, borderColor: isToday ? fill : tint },
-                  ]}
-                >
-                  <ZoneIcon color={text} size={16} />
-                </View>
+        {days.map(({ date, zone }) => {
+          const ZoneIcon = ZONE_ICONS[zone];
+          const { fill, tint, text } = theme.zone[zone];
+          const isToday = date === today;
+          return (
+            <View key={date} style={styles.day}>
+              <Text variant={isToday ? 'captionStrong' : 'caption'} allowFontScaling={false}>
+                {isToday ? t('today.weekToday') : formatDate(date, 'weekday')}
+              </Text>
+              <View
+                style={[
+                  styles.circle,
+                  { backgroundColor: tint, borderColor: isToday ? fill : tint },
+                ]}
+              >
+                <ZoneIcon color={text} size={16} />
               </View>
-            );
-          })}
-        </View>
-      </Touchable>
-      {getCycleStatus(cycle, today).daysToNext <= PREPARATION_DAY_COUNT && (
-        <Text variant="caption" isCentered>
-          {t('today.getReady')}
-        </Text>
-      )}
-    </View>
+            </View>
+          );
+        })}
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm, paddingTop: 10 },
-  week: { flexDirection: 'row', justifyContent: 'space-between' },
+  week: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: 10 },
   day: { alignItems: 'center', gap: SPACING.xs },
   circle: {
     alignItems: 'center',
