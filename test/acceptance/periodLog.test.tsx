@@ -162,6 +162,21 @@ describe('the period history', () => {
     expect(screen.queryByText('A start may be missing here')).toBeNull();
   });
 
+  it('restores "Not yet" when changing the latest start is undone', async () => {
+    const phone = await renderApp({ now: '2026-07-01T09:00' });
+    await pressButton('Not yet');
+    await pressButton('Log period');
+    await pressButton('Options for 1 Jun');
+    await pressButton('Change date');
+    await phone.picker.selectValue('2026-06-03T12:00');
+    await pressButton('Save');
+
+    await pressButton('Undo');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Day 31')).toBeOnTheScreen();
+  });
+
   it('restores "Not yet" when deleting the latest start is undone', async () => {
     await renderApp({ startDates: ['2026-05-04', '2026-06-01'], now: '2026-07-01T09:00' });
     await pressButton('Not yet');

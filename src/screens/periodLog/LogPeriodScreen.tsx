@@ -26,6 +26,7 @@ import { HistoryRow } from './components/HistoryRow';
 import { NotStartedButton } from './components/NotStartedButton';
 import { StartDateChips } from './components/StartDateChips';
 import { applyDraft, getDraftNotice, isErrorNotice, type PeriodDraft } from './periodDraft';
+import { useUndoAction } from './useUndoAction';
 
 export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPeriod'>): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +60,7 @@ export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPerio
     listRef.current?.scrollToTop({ animated: true });
   }, []);
 
-  const [undoMove] = useTask(movePeriodStart);
+  const createUndoAction = useUndoAction();
   const [saveDraft, isSaving] = useTask(async (savedDraft: PeriodDraft) => {
     const replacedStart = editedStart ?? findNearbyStart(periodStarts, savedDraft.date);
     const anchorDate = getAnchorDate(applyDraft(savedDraft, periodStarts));
@@ -69,10 +70,7 @@ export function LogPeriodScreen({ navigation, route }: MainScreenProps<'LogPerio
     clearDraft();
     showSnackbar({
       text: t('periodLog.saved'),
-      action: replacedStart && {
-        label: t('common.undo'),
-        onPress: () => undoMove(replacedStart.id, replacedStart.startDate),
-      },
+      action: replacedStart && createUndoAction(replacedStart),
     });
     // After a change to the history the screen stays open, so that the change is visible.
     if (editedStart === null && savedDraft.date === anchorDate) {

@@ -10,7 +10,7 @@ export interface PeriodActions {
   movePeriodStart(id: string, startDate: CalendarDate): Promise<void>;
   /** Does nothing if the entry is the only one. */
   deletePeriodStart(id: string): Promise<void>;
-  /** Undoes a deletion. `overdueConfirmedDate` is the value from before it. */
+  /** Undoes a deletion or a move. `overdueConfirmedDate` is the value from before it. */
   restorePeriodStart(
     periodStart: PeriodStart,
     overdueConfirmedDate: CalendarDate | null,
@@ -19,7 +19,7 @@ export interface PeriodActions {
 
 type PeriodTables = Pick<Tables, 'profile' | 'periodStarts'>;
 
-/** Returns the tables with `periodStarts`. "Not yet" refers to one anchor, so a new one clears it. */
+/** Returns the tables with `periodStarts`. A new anchor clears "Not yet". */
 export function replacePeriodStarts(
   tables: PeriodTables,
   periodStarts: PeriodStart[],
@@ -54,7 +54,9 @@ export function createPeriodActions({ services, database }: StoreDependencies): 
     restorePeriodStart(periodStart, overdueConfirmedDate) {
       return database.writeTables(({ periodStarts, profile }) => ({
         periodStarts: [
-          ...periodStarts.filter((row) => row.startDate !== periodStart.startDate),
+          ...periodStarts.filter(
+            (row) => row.id !== periodStart.id && row.startDate !== periodStart.startDate,
+          ),
           periodStart,
         ],
         profile: profile.map((row) => ({ ...row, overdueConfirmedDate })),

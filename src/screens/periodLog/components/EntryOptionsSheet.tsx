@@ -10,7 +10,8 @@ import { useTheme } from '@context/ThemeContext';
 import type { PeriodStart } from '@domain/periodStart';
 import { useDateFormatter } from '@hooks/useDateFormatter';
 import { useTask } from '@hooks/useTask';
-import { selectProfile } from '@store/selectors';
+
+import { useUndoAction } from '../useUndoAction';
 
 interface EntryOptionsSheetProps {
   periodStart: PeriodStart;
@@ -27,20 +28,15 @@ export function EntryOptionsSheet({
   const { closeSheet } = useSheet();
   const showSnackbar = useSnackbar();
   const { formatDate, formatShortDate } = useDateFormatter();
-  const overdueConfirmedDate = useStoreState(
-    (state) => selectProfile(state)?.overdueConfirmedDate ?? null,
-  );
   const isOnlyEntry = useStoreState((state) => state.tables.periodStarts.length === 1);
 
-  const [restoreEntry] = useTask(() =>
-    actions.restorePeriodStart(periodStart, overdueConfirmedDate),
-  );
+  const createUndoAction = useUndoAction();
   const [deleteEntry] = useTask(async () => {
     await actions.deletePeriodStart(periodStart.id);
     closeSheet();
     showSnackbar({
       text: t('periodLog.deleted', { date: formatShortDate(periodStart.startDate) }),
-      action: { label: t('common.undo'), onPress: restoreEntry },
+      action: createUndoAction(periodStart),
     });
   });
 
