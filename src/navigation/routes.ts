@@ -6,7 +6,8 @@ import type { Zone } from '@domain/zone';
 
 export type TabParamList = {
   Today: undefined;
-  Zones: { shouldScrollToCalendar: boolean } | undefined;
+  /** Each new `calendarRequestId` scrolls to the calendar and selects today. */
+  Zones: { calendarRequestId: string } | undefined;
   Wingman: undefined;
   Settings: undefined;
 };

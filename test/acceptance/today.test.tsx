@@ -88,6 +88,17 @@ describe('the forecast on Today', () => {
     expect(screen.getByText('June 2026')).toBeOnTheScreen();
   });
 
+  it('returns the calendar to the current month from the week ahead', async () => {
+    await renderApp();
+    await pressButton(/The week ahead/);
+    await pressButton('Next month');
+    await openTab('Today');
+
+    await pressButton(/The week ahead/);
+
+    expect(screen.getByText('June 2026')).toBeOnTheScreen();
+  });
+
   it('suggests getting ready from two days before the estimated period', async () => {
     const phone = await renderApp({ now: '2026-06-26T09:00' });
     expect(screen.queryByText(/To get ready/)).toBeNull();

@@ -13,22 +13,20 @@ import { SPACING } from '@theme/layout';
 import { ZoneCalendar } from './components/ZoneCalendar';
 import { ZoneCard } from './components/ZoneCard';
 
-export function ZonesScreen({
-  navigation,
-  route,
-}: BottomTabScreenProps<TabParamList, 'Zones'>): ReactElement {
+export function ZonesScreen({ route }: BottomTabScreenProps<TabParamList, 'Zones'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const scrollRef = useRef<ScrollView>(null);
   const [calendarOffset, setCalendarOffset] = useState<number | null>(null);
-  const shouldScrollToCalendar = route.params?.shouldScrollToCalendar ?? false;
+  const requestId = route.params?.calendarRequestId;
+  const handledRequestId = useRef<string>(undefined);
 
   useEffect(() => {
-    if (shouldScrollToCalendar && calendarOffset !== null) {
+    if (requestId && requestId !== handledRequestId.current && calendarOffset !== null) {
+      handledRequestId.current = requestId;
       scrollRef.current?.scrollTo({ y: calendarOffset - SPACING.md, animated: false });
-      navigation.setParams({ shouldScrollToCalendar: false });
     }
-  }, [calendarOffset, navigation, shouldScrollToCalendar]);
+  }, [calendarOffset, requestId]);
 
   return (
     <Screen scrollRef={scrollRef}>
@@ -43,7 +41,7 @@ export function ZonesScreen({
       <EstimateNotice />
       <View onLayout={({ nativeEvent }) => setCalendarOffset(nativeEvent.layout.y)}>
         {/* The key selects today again on a new date, and after a tap on the week ahead. */}
-        <ZoneCalendar key={`${today}/${shouldScrollToCalendar}`} />
+        <ZoneCalendar key={`${today}/${requestId}`} />
       </View>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import uuid from 'react-native-uuid';
 
 import { Text, Touchable } from '@components/ui';
 import { ZONE_ICONS } from '@components/zoneIcons';
@@ -30,7 +31,7 @@ export function WeekForecast(): ReactElement {
     <Touchable
       accessibilityHint={t('today.weekAheadHint')}
       onPress={() =>
-        navigation.navigate('Tabs', { screen: 'Zones', params: { shouldScrollToCalendar: true } })
+        navigation.navigate('Tabs', { screen: 'Zones', params: { calendarRequestId: uuid.v4() } })
       }
     >
       <View
