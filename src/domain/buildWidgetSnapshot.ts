@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { toCalendarDate } from './calendarDate';
 import { type Cycle, getCyclePositions, getCycleStatus } from './cycle';
 import type { Entitlement } from './entitlement';
+import { memoizeByKey } from './memoizeByKey';
 import type { WidgetEntry, WidgetSnapshot } from './widgetSnapshot';
 import type { Zone } from './zone';
 
@@ -16,21 +17,12 @@ interface SnapshotInput {
 /** Three cycles of the maximum length, after which every anchor is stale. */
 const ENTRY_COUNT = 135;
 
-/** The entries repeat few distinct texts, and translating one costs more than the rest of an entry. */
-function memoizeText<Key>(getText: (key: Key) => string): (key: Key) => string {
-  const texts = new Map<Key, string>();
-  return (key) => {
-    const text = texts.get(key) ?? getText(key);
-    texts.set(key, text);
-    return text;
-  };
-}
-
 export function buildWidgetSnapshot({ cycle, entitlement, now, t }: SnapshotInput): WidgetSnapshot {
   const today = toCalendarDate(now);
   const cycleLengthLabel = t('cycle.ofLength', { length: cycle.cycleLength });
-  const getZoneName = memoizeText((zone: Zone) => t(`zone.${zone}.name`));
-  const getCountdownLabel = memoizeText((count: number) => t('cycle.periodIn', { count }));
+  // The entries repeat few distinct texts, and translation is the largest cost of an entry.
+  const getZoneName = memoizeByKey((zone: Zone) => t(`zone.${zone}.name`));
+  const getCountdownLabel = memoizeByKey((count: number) => t('cycle.periodIn', { count }));
 
   const entries = getCyclePositions(cycle, today, ENTRY_COUNT).map(
     ({ date, zone, cycleDay, daysToNext, isOverdue }): WidgetEntry => ({

@@ -2,6 +2,7 @@ import { createRelayClient, type RelayClient, type RelayResult } from '@api/rela
 import { MAX_REDACTED_LABEL_LENGTH, type TipRequest } from '@api/relayContract';
 import { getCycleStatus } from '@domain/cycle';
 import { getFavouriteLabel } from '@domain/favourite';
+import { memoizeByKey } from '@domain/memoizeByKey';
 import { createRedactor } from '@domain/redaction';
 import type { Language } from '@i18n/languages';
 
@@ -21,13 +22,12 @@ function createRequestRedactor(
   partnerNames: string[],
   language: Language,
 ): RelayAccess['redactText'] {
-  const redactInSelectedLanguage = createRedactor({ partnerNames, language });
+  const getRedactor = memoizeByKey((key: Language) =>
+    createRedactor({ partnerNames, language: key }),
+  );
   return (text, typedLanguage = language) => {
-    if (typedLanguage === language) {
-      return redactInSelectedLanguage(text);
-    }
-    const redactInTypedLanguage = createRedactor({ partnerNames, language: typedLanguage });
-    return redactInSelectedLanguage(redactInTypedLanguage(text));
+    const redactedText = getRedactor(typedLanguage)(text);
+    return typedLanguage === language ? redactedText : getRedactor(language)(redactedText);
   };
 }
 
