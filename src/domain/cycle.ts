@@ -28,21 +28,23 @@ export interface CycleStatus extends CyclePosition {
 
 const STALE_CYCLE_COUNT = 3;
 
-function getAnchorCycleDayCount({ anchorDate, cycleLength, overdueConfirmedDate }: Cycle): number {
+/** Returns the number of days by which "Not yet" extends the anchor's cycle. */
+export function getOverdueDayCount({
+  anchorDate,
+  cycleLength,
+  overdueConfirmedDate,
+}: Cycle): number {
   if (overdueConfirmedDate === null) {
-    return cycleLength;
+    return 0;
   }
   const overdueDayCount = getDaysBetween(anchorDate, overdueConfirmedDate) + 1 - cycleLength;
   // The count can exceed the limit if an invalid stored row leaves an earlier start as the anchor.
-  return cycleLength + Math.min(Math.max(overdueDayCount, 0), MAX_OVERDUE_DAY_COUNT);
+  return Math.min(Math.max(overdueDayCount, 0), MAX_OVERDUE_DAY_COUNT);
 }
 
-function getPosition(
-  cycle: Cycle,
-  anchorCycleDayCount: number,
-  elapsedDays: number,
-): CyclePosition {
+function getPosition(cycle: Cycle, overdueDayCount: number, elapsedDays: number): CyclePosition {
   const { cycleLength } = cycle;
+  const anchorCycleDayCount = cycleLength + overdueDayCount;
   const isAnchorCycle = elapsedDays < anchorCycleDayCount;
   const estimatedStartCount = isAnchorCycle
     ? 0
@@ -65,7 +67,7 @@ function getPosition(
 /** Returns the estimated position of `date` in the cycle. A date before the anchor is day 1. */
 export function getCycleStatus(cycle: Cycle, date: CalendarDate): CycleStatus {
   const elapsedDays = getDaysBetween(cycle.anchorDate, date);
-  const position = getPosition(cycle, getAnchorCycleDayCount(cycle), elapsedDays);
+  const position = getPosition(cycle, getOverdueDayCount(cycle), elapsedDays);
   return { ...position, nextPeriodDate: addDays(date, position.daysToNext) };
 }
 
@@ -76,9 +78,9 @@ export function getCyclePositions(
   dayCount: number,
 ): (CyclePosition & { date: CalendarDate })[] {
   const elapsedDays = getDaysBetween(cycle.anchorDate, firstDate);
-  const anchorCycleDayCount = getAnchorCycleDayCount(cycle);
+  const overdueDayCount = getOverdueDayCount(cycle);
   return getConsecutiveDates(firstDate, dayCount).map((date, index) => ({
     date,
-    ...getPosition(cycle, anchorCycleDayCount, elapsedDays + index),
+    ...getPosition(cycle, overdueDayCount, elapsedDays + index),
   }));
 }

@@ -1,7 +1,7 @@
 import type { Language } from '@i18n/languages';
 
 import { type CalendarDate, getDaysBetween } from './calendarDate';
-import { type Cycle, getCycleStatus } from './cycle';
+import { type Cycle, getCycleStatus, getOverdueDayCount } from './cycle';
 import { type Favourite, getFavouriteLabel } from './favourite';
 import { fillSlot, getTemplates, type TipTemplate } from './tipTemplate';
 import { countDays, getZoneRanges, type Zone, ZONES } from './zone';
@@ -87,11 +87,7 @@ export function selectLocalTip(context: TipContext, date: CalendarDate): LocalTi
   const { zone, cycleDay, estimatedStartCount } = getCycleStatus(cycle, date);
   const cycleIndex = context.anchorCycleIndex + estimatedStartCount;
   // Each "Not yet" starts the estimated cycle again, and its first day needs a new tip each time.
-  const isPostponed = cycle.overdueConfirmedDate !== null && estimatedStartCount > 0;
-  const overdueDayCount = isPostponed
-    ? getCycleStatus(cycle, cycle.anchorDate).cycleDayCount - cycle.cycleLength
-    : 0;
-  const tipDay = cycleDay + overdueDayCount;
+  const tipDay = estimatedStartCount > 0 ? cycleDay + getOverdueDayCount(cycle) : cycleDay;
 
   const dayIndex = cycleIndex * cycle.cycleLength + tipDay - 1;
   if (dayIndex % FAVOURITE_INTERVAL_DAYS === 0) {

@@ -6,7 +6,13 @@ import {
   getActionKey,
   MAX_COMPLETED_ACTION_COUNT,
 } from '@domain/completedAction';
-import { createDailyTip, type DailyTip, resolveDailyTip, upsertDailyTip } from '@domain/dailyTip';
+import {
+  createDailyTip,
+  type DailyTip,
+  findStoredTip,
+  resolveDailyTip,
+  upsertDailyTip,
+} from '@domain/dailyTip';
 
 import { getDailyTip, getPartnerData } from '../selectors';
 import type { StoreDependencies } from '../StoreDependencies';
@@ -26,8 +32,7 @@ export function createTipActions({ store, database }: StoreDependencies): TipAct
       return database.writeTables((tables) => {
         const { today } = store.getState();
         const tip = getDailyTip(tables, today);
-        const storedTip = tables.dailyTips.findLast(({ date }) => date === today);
-        if (tip === null || shallow(tip, storedTip)) {
+        if (tip === null || shallow(tip, findStoredTip(tables.dailyTips, today))) {
           return {};
         }
         return { dailyTips: upsertDailyTip(tables.dailyTips, tip) };
