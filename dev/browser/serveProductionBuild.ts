@@ -10,7 +10,7 @@ export interface PreviewServer {
   close(): Promise<void>;
 }
 
-/** Builds the page in `rootDirectory` with the preview's configuration, and serves it on loopback. */
+/** Builds `rootDirectory` with the preview's configuration, and serves it on loopback. */
 export async function serveProductionBuild(rootDirectory = 'dev'): Promise<PreviewServer> {
   const outDir = await mkdtemp(path.join(tmpdir(), 'alongside-preview-'));
   const config: InlineConfig = {

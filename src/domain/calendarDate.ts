@@ -37,7 +37,7 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
 }
 
 export function getConsecutiveDates(firstDate: CalendarDate, dayCount: number): CalendarDate[] {
-  // One mutable moment steps through the days, so nothing is parsed or allocated per day.
+  // One mutable moment steps through the days, so `firstDate` is parsed only once.
   const cursor = toMoment(firstDate).subtract(1, 'day');
   return Array.from({ length: dayCount }, () => fromMoment(cursor.date(cursor.date() + 1)));
 }

@@ -29,7 +29,6 @@ function getUsableGaps(startDates: readonly CalendarDate[]): number[] {
         gaps.push(gap);
       }
     }
-    // Parsing dominates the cost, so older dates are never parsed.
     if (gaps.length === MAX_GAP_COUNT) {
       break;
     }

@@ -21,7 +21,7 @@ function selectIsActiveWithProfile(state: StoreState): boolean {
   return state.lifecycleState === 'active' && selectProfile(state) !== undefined;
 }
 
-/** Keeps the state and the phone in step. The first frame depends on these subscriptions. */
+/** Synchronizes the state with the phone. The first frame depends on these subscriptions. */
 export function subscribeToDevice(
   { services, store }: StoreDependencies,
   actions: Actions,

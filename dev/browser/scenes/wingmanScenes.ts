@@ -34,7 +34,7 @@ function createFailureScene(name: string, causes: FailureCause[]): Scene {
   return { name, isPremium: true, tables: { chatThreads, chatMessages }, runSteps: openThread };
 }
 
-/** Returns a scene that opens a saved thread with `openSteps`, then presses the controls of `keys`. */
+/** Returns a scene that runs `openSteps` with saved chats, then presses the controls of `keys`. */
 function createThreadScene(
   name: string,
   openSteps: (driver: SceneDriver) => Promise<void>,

@@ -78,7 +78,7 @@ export const CycleCard = memo(function MemoizedCycleCard(): ReactElement {
 
   const { startDate, endDate } = getLikelyStartRange(cycle, startDates, today);
   const isPeriodNear = status.daysToNext <= PREPARATION_DAY_COUNT;
-  // The dial gives up the height of the extra line, so the estimate line stays on the screen.
+  // The dial shrinks by the height of the extra line, so the estimate line stays on the screen.
   const dialSize = isPeriodNear ? 138 : 164;
   return (
     <Card isHero style={styles.card}>
