@@ -26,8 +26,10 @@ export function FavouritesScreen(): ReactElement {
 
   // A new favourite is the first row below the presets, which is usually off the screen.
   useEffect(() => {
-    if (customFavourites.length > previousCount.current) {
-      listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
+    const list = listRef.current;
+    if (list && customFavourites.length > previousCount.current) {
+      // scrollToIndex ignores the bottom padding, which leaves the row behind the snackbar.
+      list.scrollToOffset({ offset: list.getFirstItemOffset(), animated: true });
     }
     previousCount.current = customFavourites.length;
   }, [customFavourites.length]);
